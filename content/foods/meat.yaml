@@ -616,10 +616,11 @@ beef burger patty:
   wiki: Patty
   roles: burger patty
   made: { beef mince: 99, salt: 0.8, black pepper: 0.2 }
-  often: { onion: 8, wheat flour: 5, egg: 3, soya protein: 2 }
+  often: { onion: 8, wheat flour: 5, egg: 3 }
   risks:
     sulfites: In Britain and Ireland, fresh burgers are often preserved with sulfites.
     yeast: Often bound with breadcrumbs, which are made with yeast.
+    soy: Cheaper and frozen ones are often bulked out with soya protein.
   tips:
     gluten sulfites fructans: Plain mince and salt hold together well, so a home-made patty needs nothing else.
 
@@ -630,10 +631,11 @@ meatballs:
   wiki: Meatball
   roles: mince
   made: { beef mince: 48, pork mince: 32, onion: 12, wheat flour: 8, egg: 6, salt: 1, black pepper: 0.2 }
-  often: { milk: 6, garlic: 1, Parmesan: 3, soya protein: 2 }
+  often: { milk: 6, garlic: 1, Parmesan: 3 }
   risks:
     sulfites: Chilled raw meatballs are often preserved with sulfites in Britain.
     yeast: Often bound with breadcrumbs, which are made with yeast.
+    soy: Cheaper and frozen ones are often bulked out with soya protein.
 
 rotisserie chicken:
   id: 14061
