@@ -1151,7 +1151,7 @@ tea with milk:
     lactose: One splash is small, but several mugs in a row add up.
 chai:
   id: 24102
-  also: [masala chai tea, masala tea, chai tea, spiced tea]
+  also: [masala chai tea, chai tea, spiced tea]
   portion: 200 g, 1 cup
   wiki: Masala chai
   roles: [tea, milky drink]
