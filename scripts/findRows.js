@@ -3,7 +3,10 @@ import { parseArgs } from "node:util";
 import { formatNumber } from "../src/rules/portions.js";
 import { knownValues, openSources, TABLE_IDS } from "./sources/openSources.js";
 
-const { values: options, positionals: [folder, ...queries] } = parseArgs({
+const {
+  values: options,
+  positionals: [folder, ...queries],
+} = parseArgs({
   allowPositionals: true,
   options: { in: { type: "string", default: TABLE_IDS.join() }, most: { type: "string", default: "4" } },
 });
@@ -30,7 +33,9 @@ for (const query of queries) {
   const words = query.toLowerCase().split(" ");
   for (const table of options.in.split(",")) {
     const rows = table === "measures" ? sources.measures() : sources.rowsOf(table);
-    const matches = rows.filter((row) => words.every((word) => row.name.toLowerCase().includes(word)) && describeRow(row));
+    const matches = rows.filter(
+      (row) => words.every((word) => row.name.toLowerCase().includes(word)) && describeRow(row),
+    );
     for (const row of matches.sort((a, b) => a.name.length - b.name.length).slice(0, Number(options.most))) {
       console.log(`${table} ${row.code} | ${row.name} | ${describeRow(row)}`);
     }

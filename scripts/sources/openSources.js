@@ -21,12 +21,24 @@ export function openSources(folder) {
     if (matches.length !== 1) throw new Error(`${table} has ${matches.length} rows with the code "${code}"`);
     const [row] = matches;
     if (!row.serving !== !serving) {
-      throw new Error(`${table} "${code}" is ${row.serving ? `per ${row.serving} and needs a` : "per 100 g and takes no"} serving weight`);
+      throw new Error(
+        `${table} "${code}" is ${row.serving ? `per ${row.serving} and needs a` : "per 100 g and takes no"} serving weight`,
+      );
     }
-    const perServing = ({ per100g }) => ({ per100g: Number(((per100g * 100) / servingGrams(serving, measures)).toPrecision(3)), note: "derived" });
+    const perServing = ({ per100g }) => ({
+      per100g: Number(((per100g * 100) / servingGrams(serving, measures)).toPrecision(3)),
+      note: "derived",
+    });
     const values = knownValues(row);
     if (values.length === 0) throw new Error(`${table} "${code}" has none of our figures`);
-    return values.map(([nutrient, value]) => ({ table, row: reference, name: row.name, nutrient, ...(serving ? perServing(value) : value), source: row.source }));
+    return values.map(([nutrient, value]) => ({
+      table,
+      row: reference,
+      name: row.name,
+      nutrient,
+      ...(serving ? perServing(value) : value),
+      source: row.source,
+    }));
   }
 
   return { rowsOf, measures, figuresOf };

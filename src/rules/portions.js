@@ -12,7 +12,8 @@ function shapeOf({ per100g, min, max, qualifier }) {
   if (qualifier === "atLeast") return min > 0 ? { form: "atLeast", ends: [min] } : { form: "unknown" };
   if (per100g !== undefined) return { form: "exact", ends: [per100g] };
   if (min !== undefined && max !== undefined) return { form: "exact", ends: [min, max] };
-  if (max !== undefined) return { form: qualifier === "notDetected" ? "notDetectedUnder" : "upTo", ends: [max] };
+  if (max !== undefined)
+    return { form: qualifier === "notDetected" ? "notDetectedUnder" : "upTo", ends: [max] };
   if (min !== undefined) return { form: "atLeast", ends: [min] };
   return { form: qualifier };
 }

@@ -7,8 +7,28 @@ export const AMINE_PROFILES = ["histamine", "mastocytosis"];
 
 // Gluten is no allergy, but like an allergen it counts at any amount.
 export const ALLERGEN_PROFILES = [
-  "gluten", "wheat", "soy", "corn", "yeast", "sulfites", "dairy", "egg", "fish", "meat", "pork", "beef", "honey",
-  "treeNuts", "nightshades", "peanuts", "sesame", "crustaceans", "molluscs", "celery", "mustard", "lupin",
+  "gluten",
+  "wheat",
+  "soy",
+  "corn",
+  "yeast",
+  "sulfites",
+  "dairy",
+  "egg",
+  "fish",
+  "meat",
+  "pork",
+  "beef",
+  "honey",
+  "treeNuts",
+  "nightshades",
+  "peanuts",
+  "sesame",
+  "crustaceans",
+  "molluscs",
+  "celery",
+  "mustard",
+  "lupin",
 ];
 
 export const PROFILE_IDS = ["fodmap", ...DOSE_PROFILES, ...AMINE_PROFILES, ...ALLERGEN_PROFILES];

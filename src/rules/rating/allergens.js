@@ -32,7 +32,10 @@ function findAllergen(profileId, { origins, parts, risks, madeOf }) {
 
   const isStated = origins.length + parts.length > 0 && parts.every(({ food }) => food.ratings[profileId]);
   if (!isStated) return undefined;
-  return { rating: 0, comment: parts.length ? `Made from ${madeOf}, with no ${noun}.` : `Expect no ${noun} in ${madeOf}.` };
+  return {
+    rating: 0,
+    comment: parts.length ? `Made from ${madeOf}, with no ${noun}.` : `Expect no ${noun} in ${madeOf}.`,
+  };
 }
 
 /** Gluten and allergens pass on at any share. A 0 needs every ingredient to be known. */

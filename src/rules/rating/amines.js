@@ -20,9 +20,24 @@ export const TRAITS = {
   spoilsQuickly: trait(1, 1, "Histamine forms quickly in storage, so freshness decides."),
   histidineRich: trait(2, 2, "Fish of this kind form histamine within hours when not kept ice-cold."),
   otherAmines: trait(2, 1, "Other amines in it may compete with histamine for the DAO enzyme."),
-  alcohol: trait(2, 3, "Alcohol slows the breakdown of histamine and can set off mast cells.", "daoInhibitor"),
-  liberator: trait(2, 3, "Advice lists name it as a histamine liberator, though the evidence is weak.", "histamineLiberator"),
-  daoInhibitor: trait(2, 1, "Advice lists say it slows the DAO enzyme, though the evidence is weak.", "daoInhibitor"),
+  alcohol: trait(
+    2,
+    3,
+    "Alcohol slows the breakdown of histamine and can set off mast cells.",
+    "daoInhibitor",
+  ),
+  liberator: trait(
+    2,
+    3,
+    "Advice lists name it as a histamine liberator, though the evidence is weak.",
+    "histamineLiberator",
+  ),
+  daoInhibitor: trait(
+    2,
+    1,
+    "Advice lists say it slows the DAO enzyme, though the evidence is weak.",
+    "daoInhibitor",
+  ),
 };
 
 // Pairs that are worse together than either is alone.
@@ -46,7 +61,9 @@ function byFigure({ histamine }) {
   const mgPerKg = lowerEnd(histamine) * 10;
   const rating = stepIn(HISTAMINE_MG_PER_KG_BAND, mgPerKg);
   const amount = `${Math.round(mgPerKg)} mg/kg${histamine.per100g === undefined ? " or more" : ""}`;
-  return rating ? { rating, basis: "figures", comment: `Histamine has been measured in it at ${amount}.` } : undefined;
+  return rating
+    ? { rating, basis: "figures", comment: `Histamine has been measured in it at ${amount}.` }
+    : undefined;
 }
 
 function byIngredients(profileId, { parts, madeOf }) {
@@ -70,7 +87,8 @@ export function rateAmines(profileId, facts) {
   const ingredients = byIngredients(profileId, facts);
   const own = pick(facts.estimates);
   const fallback = own || ingredients ? undefined : pick(facts.fallbacks);
-  const worst = pick(facts.overrules) ?? worstOf([own, traits, ingredients, byFigure(facts.figures), fallback]);
+  const worst =
+    pick(facts.overrules) ?? worstOf([own, traits, ingredients, byFigure(facts.figures), fallback]);
   const unknown = hasUnknownPart(facts.parts, profileId);
   if (!worst || unlessUnknown(worst.rating, unknown) === null) return undefined;
   return { ...worst, flags: flagsOf(facts), unknown };

@@ -29,8 +29,10 @@ export function describeLoad(id, { value, measured, grams, richest }) {
     const lead = richest ? "Its ingredients put" : "Published ranges put";
     return `${lead} it in the ${LEVEL_WORDS[step]} band for salicylate, though laboratories disagree.${source}`;
   }
-  if (load === 0 && id === "fructose") return "It has no more fructose than glucose, which helps the gut absorb it.";
-  if (load === 0) return `Published figures show ${value.qualifier === "trace" ? "only a trace of" : "no"} ${noun} in it.`;
+  if (load === 0 && id === "fructose")
+    return "It has no more fructose than glucose, which helps the gut absorb it.";
+  if (load === 0)
+    return `Published figures show ${value.qualifier === "trace" ? "only a trace of" : "no"} ${noun} in it.`;
 
   const shown = richest || UNITS[id] ? Number(load.toPrecision(2)) : load;
   const amount = `${hedge(value, richest)}${formatNumber(shown)} ${UNITS[id] ?? "g"}`;

@@ -2,7 +2,16 @@ import { upperEnd } from "../values.js";
 import { sentences, triggerNoun } from "../wording.js";
 import { measure, nutrientOf } from "./bands.js";
 import { describeLoad } from "./doseComments.js";
-import { blend, estimated, hasUnknownPart, OFTEN_RATING, passedOn, richestPart, usualParts, worstOf } from "./mixture.js";
+import {
+  blend,
+  estimated,
+  hasUnknownPart,
+  OFTEN_RATING,
+  passedOn,
+  richestPart,
+  usualParts,
+  worstOf,
+} from "./mixture.js";
 
 const NO_MILK = { rating: 0, basis: "ingredients", comment: "No lactose, since it holds no milk." };
 
@@ -33,7 +42,12 @@ function byOptionalParts(id, { parts, portionGrams }, band) {
   if (!value) return undefined;
   const blame = richestPart(optional, nutrientOf(id)).food.phrase;
   const rating = Math.min(OFTEN_RATING, measure(id, value, portionGrams, band).step);
-  return { rating, basis: "ingredients", comment: `Often made with ${blame}, which adds ${triggerNoun(id)}.`, blame };
+  return {
+    rating,
+    basis: "ingredients",
+    comment: `Often made with ${blame}, which adds ${triggerNoun(id)}.`,
+    blame,
+  };
 }
 
 // A zero that a table assumed or borrowed does not outrank what is known of the food's family.
@@ -49,7 +63,10 @@ export function weighDose(id, facts, band, holdsNoMilk) {
   const figure = byFigure(id, facts, band);
   const overrule = estimated(facts.overrules[id], facts.phrase);
   if (overrule && overrule.rating === figure?.rating) {
-    return { verdict: { ...figure, comment: sentences(figure.comment, overrule.comment) }, evidence: { scales: true } };
+    return {
+      verdict: { ...figure, comment: sentences(figure.comment, overrule.comment) },
+      evidence: { scales: true },
+    };
   }
   if (overrule) return { verdict: overrule, evidence: { carried: overrule.rating } };
 
@@ -59,7 +76,12 @@ export function weighDose(id, facts, band, holdsNoMilk) {
   const needsFallback = !own && !blended && (!figure || isUnmeasuredZero(facts.figures[nutrientOf(id)]));
   const estimate = needsFallback ? estimated(facts.fallbacks[id], facts.phrase) : own;
   const ifWorse = (judgement) => (judgement?.rating > (scaled?.rating ?? 0) ? judgement : undefined);
-  const fixed = worstOf([estimate, ifWorse(blended), passedOn(facts.parts, id), ifWorse(byOptionalParts(id, facts, band))]);
+  const fixed = worstOf([
+    estimate,
+    ifWorse(blended),
+    passedOn(facts.parts, id),
+    ifWorse(byOptionalParts(id, facts, band)),
+  ]);
 
   const unknown = !figure && !estimate && (!blended || hasUnknownPart(facts.parts, id));
   return {

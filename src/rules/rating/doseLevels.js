@@ -31,7 +31,13 @@ function fodmapLevel(food, grams, levels) {
     { id: "fodmap", rating: food.evidence.fodmap?.carried ?? 0 },
   ];
   const worst = Math.max(...parts.map((part) => part.rating ?? 0));
-  return { parts, rating: unlessUnknown(worst, parts.some((part) => part.rating === null)) };
+  return {
+    parts,
+    rating: unlessUnknown(
+      worst,
+      parts.some((part) => part.rating === null),
+    ),
+  };
 }
 
 // For malabsorption, unlike the FODMAP diet, the whole fructose load and sorbitol count as well.

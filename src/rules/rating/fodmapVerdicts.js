@@ -11,7 +11,8 @@ function lowFodmapComment(facts, verdicts, parts) {
   const nearest = parts.filter(({ id, load, band }) => verdicts[id] && load > band?.[0] / 2);
   return sentences(
     `One portion (${formatNumber(facts.portionGrams)} g) ${guessed.length ? "should stay" : "stays"} under every low-FODMAP limit.`,
-    nearest.length > 0 && `A double portion would pass the limit for ${listInWords(nearest.map(({ id }) => triggerNoun(id)))}.`,
+    nearest.length > 0 &&
+      `A double portion would pass the limit for ${listInWords(nearest.map(({ id }) => triggerNoun(id)))}.`,
     guessed.length > 0 && `That rests on an estimate for ${listInWords(guessed.map(triggerNoun))}.`,
   );
 }
@@ -19,13 +20,16 @@ function lowFodmapComment(facts, verdicts, parts) {
 // "Figures" is claimed only when no unmeasured FODMAP could make the rating worse.
 function fodmapBasis(rating, deciderBasis, verdicts, holdsNoMilk) {
   if (rating === 3 || (rating > 0 && deciderBasis !== "figures")) return deciderBasis;
-  const bases = FODMAP_PARTS.filter((id) => !(id === "lactose" && holdsNoMilk)).map((id) => verdicts[id]?.basis ?? "estimate");
+  const bases = FODMAP_PARTS.filter((id) => !(id === "lactose" && holdsNoMilk)).map(
+    (id) => verdicts[id]?.basis ?? "estimate",
+  );
   return ["estimate", "ingredients"].find((basis) => bases.includes(basis)) ?? "figures";
 }
 
 function jointVerdict(part, facts, verdicts) {
   const comment = describeLoad(part.id, { value: part.value, measured: part, grams: facts.portionGrams });
-  const members = part.id === "oligos" ? [verdicts.fructans, verdicts.galactans] : [verdicts.sorbitol, verdicts.mannitol];
+  const members =
+    part.id === "oligos" ? [verdicts.fructans, verdicts.galactans] : [verdicts.sorbitol, verdicts.mannitol];
   const basis = members.some((member) => member?.basis === "ingredients") ? "ingredients" : "figures";
   return { basis, comment, blame: members.find((member) => member?.blame)?.blame };
 }
@@ -39,7 +43,9 @@ export function fodmapVerdict({ rating, parts }, facts, verdicts, holdsNoMilk) {
   }
   const overLimit = ({ step, load, band }) => (step === rating ? load / band[0] : 0);
   const worst = parts.filter((part) => part.rating === rating);
-  const [decider = worst[0]] = worst.filter(({ id }) => verdicts[id]).sort((a, b) => overLimit(b) - overLimit(a));
+  const [decider = worst[0]] = worst
+    .filter(({ id }) => verdicts[id])
+    .sort((a, b) => overLimit(b) - overLimit(a));
   const verdict = verdicts[decider.id] ?? jointVerdict(decider, facts, verdicts);
   const raised = FODMAP_PARTS.filter((id) => verdicts[id]?.rating > 0);
   const isNamed = raised.every((id) => verdict.comment.includes(triggerNoun(id)));
@@ -65,6 +71,8 @@ export function malabsorptionVerdict({ rating, worsenedBy, totalLoad }, { fructo
     return { ...excess, rating, basis, comment, blame: excess?.blame ?? sorbitol.blame };
   }
   const load = `One portion brings about ${Math.round(totalLoad)} g of fructose in all`;
-  const comment = excess ? `${excess.comment} ${load}.` : `${load}. Glucose balances most or all of it, but the amount can still be too much.`;
+  const comment = excess
+    ? `${excess.comment} ${load}.`
+    : `${load}. Glucose balances most or all of it, but the amount can still be too much.`;
   return { ...fructose, basis: fructose?.basis ?? "ingredients", rating, comment };
 }

@@ -6,12 +6,20 @@ import { countedValue } from "./doseLevels.js";
 export const MINOR_SHARE = 2;
 export const OFTEN_RATING = 2;
 
-const PROFILE_OF = { excessFructose: "fructose", glucose: "fructose", xylitol: "sorbitol", totalPolyols: "sorbitol" };
+const PROFILE_OF = {
+  excessFructose: "fructose",
+  glucose: "fructose",
+  xylitol: "sorbitol",
+  totalPolyols: "sorbitol",
+};
 
 export const usualParts = (parts) => parts.filter((part) => !part.often);
 
 export const worstOf = (judgements) =>
-  judgements.reduce((worst, next) => (next && (!worst || next.rating > worst.rating) ? next : worst), undefined);
+  judgements.reduce(
+    (worst, next) => (next && (!worst || next.rating > worst.rating) ? next : worst),
+    undefined,
+  );
 
 function partValue({ food }, nutrientId) {
   if (nutrientId === "lactose" && food.ratings.dairy?.rating === 0) return { per100g: 0 };
@@ -25,7 +33,9 @@ function partValue({ food }, nutrientId) {
 }
 
 export function blend(parts, nutrientId) {
-  const sum = addValues(parts.map((part) => ({ value: partValue(part, nutrientId), weight: part.share / 100 })));
+  const sum = addValues(
+    parts.map((part) => ({ value: partValue(part, nutrientId), weight: part.share / 100 })),
+  );
   if (!sum || nutrientId !== "excessFructose") return sum;
   const excess = Math.max(0, upperEnd(sum));
   // An unknown part may bring glucose, so the known excess is no lower bound.
@@ -54,7 +64,13 @@ export function passedOn(parts, profileId) {
   const inner = cause.phrase === food.phrase ? "" : `, which brings ${cause.phrase}`;
   const amount = share < MINOR_SHARE ? "a little " : "";
   const lead = `${often ? "Often made" : "Made"} with ${amount}${food.phrase}${inner}.`;
-  return { rating: worst.rating, basis: "ingredients", comment: sentences(lead, cause.reason), cause, blame: food.phrase };
+  return {
+    rating: worst.rating,
+    basis: "ingredients",
+    comment: sentences(lead, cause.reason),
+    cause,
+    blame: food.phrase,
+  };
 }
 
 export const hasUnknownPart = (parts, profileId) =>

@@ -12,8 +12,19 @@ import { blend, estimated, passedOn, usualParts, worstOf } from "./mixture.js";
 const MOST_INGREDIENTS_NAMED = 4;
 
 const BLENDED_NUTRIENTS = [
-  "fructose", "glucose", "excessFructose", "lactose", "sorbitol", "mannitol", "xylitol", "totalPolyols",
-  "fructans", "galactans", "salicylate", "oxalate", "nickel",
+  "fructose",
+  "glucose",
+  "excessFructose",
+  "lactose",
+  "sorbitol",
+  "mannitol",
+  "xylitol",
+  "totalPolyols",
+  "fructans",
+  "galactans",
+  "salicylate",
+  "oxalate",
+  "nickel",
 ];
 
 const NOTHING_STATED = {
@@ -56,7 +67,10 @@ function rateDoses(facts, food, holdsNoMilk) {
     if (levels[id].rating !== null) verdicts[id] = verdict;
   }
   // For FODMAPs that have no profile of their own, such as maltitol.
-  verdicts.fodmap = worstOf([estimated(facts.estimates.fodmap, facts.phrase), passedOn(facts.parts, "fodmap")]);
+  verdicts.fodmap = worstOf([
+    estimated(facts.estimates.fodmap, facts.phrase),
+    passedOn(facts.parts, "fodmap"),
+  ]);
   food.evidence.fodmap = { carried: verdicts.fodmap?.rating };
 
   const { fodmap, fructose } = doseLevels(food, facts.portionGrams);
@@ -82,7 +96,15 @@ export function rateFood(stated) {
   facts.parts = [...facts.parts].sort((a, b) => b.share - a.share);
   facts.madeOf = describeMakeUp(facts);
   const { phrase, portionGrams, isProduce, madeOf } = facts;
-  const food = { phrase, portionGrams, isProduce, madeOf, values: valuesOf(facts), evidence: {}, ratings: {} };
+  const food = {
+    phrase,
+    portionGrams,
+    isProduce,
+    madeOf,
+    values: valuesOf(facts),
+    evidence: {},
+    ratings: {},
+  };
 
   const verdicts = {};
   for (const id of ALLERGEN_PROFILES) verdicts[id] = rateAllergen(id, facts);

@@ -1,0 +1,92 @@
+import { DOSE_PROFILES } from "./profiles.js";
+import { doseLevels } from "./rating/doseLevels.js";
+
+export const MOST_GRAMS = 10000;
+
+// Past this many portions, a limit says nothing useful about a meal.
+const MOST_PORTIONS = 5;
+const STEPS_PER_GRAM = 10;
+const FRACTIONS = [
+  [3 / 4, "¾"],
+  [1 / 2, "½"],
+  [1 / 3, "⅓"],
+  [1 / 4, "¼"],
+  [1 / 8, "⅛"],
+];
+
+// Salicylate is rated per 100 g, so no amount changes it.
+const AMOUNT_PROFILES = ["fodmap", ...DOSE_PROFILES.filter((id) => id !== "salicylate")];
+
+export const dependsOnDose = (profileId) => AMOUNT_PROFILES.includes(profileId);
+
+/** Reads a typed weight as `{ grams }`, or gives the `{ problem }` with it. Never guesses. */
+export function parseGrams(text) {
+  const typed = text.trim().replace(/ ?(g|grams?)$/i, "");
+  if (typed === "") return { problem: "empty" };
+  if (/^[-−–]/.test(typed)) return { problem: "notPositive" };
+  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(typed)) return { problem: "ambiguous" };
+  if (!/^(\d+[.,]?|\d*[.,]\d+)$/.test(typed)) return { problem: "notANumber" };
+  const grams = Number(typed.replace(",", "."));
+  if (grams === 0) return { problem: "notPositive" };
+  return grams > MOST_GRAMS ? { problem: "tooMuch" } : { grams };
+}
+
+function roundDown(grams) {
+  const step = grams >= 200 ? 10 : grams >= 30 ? 5 : 1;
+  return grams < 3 ? grams : Math.floor(grams / step) * step;
+}
+
+// More of a food never rates better, so halving finds the edge.
+function mostGramsRated(worst, food, profileId) {
+  const fits = (steps) => doseLevels(food, steps / STEPS_PER_GRAM)[profileId].rating <= worst;
+  let [low, high] = [0, MOST_GRAMS * STEPS_PER_GRAM];
+  if (fits(high)) return Infinity;
+  while (high - low > 1) {
+    const middle = Math.floor((low + high) / 2);
+    if (fits(middle)) low = middle;
+    else high = middle;
+  }
+  return low / STEPS_PER_GRAM;
+}
+
+/** Only figures can say what another amount does: with nothing on the plate, no estimate may still object. */
+export const followsAmount = (food, profileId) =>
+  dependsOnDose(profileId) &&
+  food.ratings[profileId]?.basis === "figures" &&
+  doseLevels(food, 0)[profileId].rating === 0;
+
+/** The weights at which ratings 1, 2 and 3 begin, or null when no amount can be offered or none is needed. */
+export function amountBands(food, profileId) {
+  if (!followsAmount(food, profileId)) return null;
+  const edges = [0, 1, 2].map((worst) => mostGramsRated(worst, food, profileId));
+  if (edges[0] === 0 || edges[0] > food.portionGrams * MOST_PORTIONS) return null;
+  return { edges, toleratedGrams: roundDown(edges[0]) };
+}
+
+/** The most that is well tolerated for all of `profileIds` together, or null when that cannot be said. */
+export function overallAmount(food, profileIds, overrides) {
+  const limits = [];
+  let cap = Infinity;
+  for (const id of profileIds) {
+    const isScaled = overrides?.[id] === undefined && followsAmount(food, id);
+    const bands = isScaled && amountBands(food, id);
+    if (bands) limits.push(bands.toleratedGrams);
+    else if ((overrides?.[id] ?? food.ratings[id]?.rating) !== 0) return null;
+    // A 0 with no figure behind it speaks only for the typical portion.
+    else if (!isScaled) cap = food.portionGrams;
+  }
+  return limits.length > 0 ? Math.min(cap, ...limits) : null;
+}
+
+/** `grams` in the food's household measure, rounded down: "½ medium apple". Null when it is too little. */
+export function householdWords({ household, portionGrams }, grams) {
+  if (!household) return null;
+  const count = (grams / portionGrams) * household.count + 1e-9;
+  const whole = Math.floor(count);
+  if (whole === 0) {
+    const fraction = FRACTIONS.find(([size]) => count >= size);
+    return fraction ? `${fraction[1]} ${household.one}` : null;
+  }
+  const half = whole < 3 && count - whole >= 0.5 ? "½" : "";
+  return `${whole}${half} ${whole === 1 && !half ? household.one : household.many}`;
+}

@@ -1,0 +1,56 @@
+import { packRatings } from "../combinedRating.js";
+import { PROFILE_IDS } from "../profiles.js";
+import { indexByNumber } from "../search/eNumbers.js";
+import { namesOf } from "../search/lists.js";
+import { nameKey, stem, wordsOf } from "../search/words.js";
+
+const SHORTEST_INNER_HINT = 4;
+
+// "Yellow No. 5" is printed with and without the "No."
+const stemsOf = (name) => wordsOf(name.replace(/\bno\.? ?(?=\d)/gi, "")).map(stem);
+
+function additiveTerm(additive) {
+  const listed = new Map(additive.ratings.map((entry) => [entry.profileId, entry]));
+  const ratings = Object.fromEntries(PROFILE_IDS.map((id) => [id, listed.get(id) ?? { rating: 0 }]));
+  return { kind: "additive", item: { ...additive, packedRatings: packRatings(ratings) } };
+}
+
+/** Everything that a label can say, by name. The kinds of phrase are listed in content/label-phrases.yaml. */
+export function createLexicon({ foods, additives, labelWords, labelPhrases }) {
+  const terms = new Map();
+  const beginnings = new Set();
+  function add(names, term) {
+    for (const name of names) {
+      let key = "";
+      for (const part of stemsOf(name)) beginnings.add((key += part));
+      if (!terms.has(key)) terms.set(key, term);
+    }
+  }
+
+  const phrasesOf = (kind) =>
+    labelPhrases
+      .filter((phrase) => phrase.kind === kind)
+      .flatMap(({ words, profileIds }) => words.map((word) => [nameKey(word), profileIds]));
+  const hints = phrasesOf("allergenWord");
+  const additiveTerms = new Map(additives.map((additive) => [additive, additiveTerm(additive)]));
+
+  // The first to take a name keeps it: on a label, "spices" is vague even if a food has that synonym.
+  for (const phrase of labelPhrases)
+    if (phrase.kind !== "allergenWord" && phrase.kind !== "claim") add(phrase.words, phrase);
+  for (const item of labelWords) add(namesOf(item), { kind: "labelWord", item });
+  for (const item of foods) add(namesOf(item), { kind: "food", item });
+  for (const [additive, term] of additiveTerms) add(namesOf(additive), term);
+
+  const byNumber = indexByNumber(additives);
+  return {
+    terms,
+    beginnings,
+    claims: new Map(phrasesOf("claim")),
+    additivesFor: (number) => byNumber(number).map((additive) => additiveTerms.get(additive)),
+    /** The profiles whose allergen a word names, whole or as a part ("wheatmeal"). */
+    allergensIn: (key) =>
+      hints.flatMap(([hint, profileIds]) =>
+        (hint.length < SHORTEST_INNER_HINT ? key === hint : key.includes(hint)) ? profileIds : [],
+      ),
+  };
+}

@@ -1,0 +1,57 @@
+import { fold, stem, WORD_CHARACTERS } from "../search/words.js";
+
+const AMOUNT =
+  "(\\d{1,6}(?:[.,]\\d{1,4})?) ?(%|(?:mg|μg|mcg|kg|g|grams?|ml|cl|l|oz|kcal|kj|ppm|percent)(?![a-z]))";
+const E_NUMBER = "((?:e|ins)[ -]?)?(\\d{3,4}[a-hj]?(?: ?\\([ivx]{1,4}\\)|[ivx]{1,4})?)(?![a-z0-9])";
+const WORD = `([${WORD_CHARACTERS}]+(?:['’‘\`][${WORD_CHARACTERS}]*)*)`;
+const MARK = "([([{]|[)\\]}]|\\.\\.\\.| [-–—] |[,;•·|.!?:\\n&+/])";
+const TOKEN = new RegExp([AMOUNT, E_NUMBER, WORD, MARK].join("|"), "gi");
+
+const MARKS = [
+  ["open", "([{"],
+  ["close", ")]}"],
+  ["stop", ".!?"],
+  ["colon", ":-–—"],
+];
+
+const count = (text, pattern) => text.match(pattern)?.length ?? 0;
+
+function tidyText(text) {
+  const plain = text
+    .replace(/[™®\u00ad\u200b-\u200d]/g, "")
+    .normalize("NFKC")
+    .replace(/\s+/g, (space) => (/[\n\r\u2028\u2029]/.test(space) ? "\n" : " "))
+    .trim()
+    .replace(/([a-z])[-\u2010]\n(?!free|and\b)([a-z])/gi, "$1$2")
+    .replace(/\bno\.? ?(?=\d)/gi, "")
+    .replace(/\bvit\./gi, "vitamin ");
+  // Printed lists wrap in the middle of a name. A list typed one to a line has next to no commas.
+  const isOnePerLine = count(plain, /[,;]/g) < count(plain, /\n/g);
+  return isOnePerLine ? plain : plain.replace(/\n/g, " ");
+}
+
+/** Splits a label into words, amounts and marks. Words know their place in the returned `text`. */
+export function tokenise(label) {
+  const text = tidyText(label);
+  const tokens = [];
+  for (const match of text.matchAll(TOKEN)) {
+    const [whole, quantity, unit, prefix, number, word, mark] = match;
+    const place = { start: match.index, end: match.index + whole.length };
+    if (quantity)
+      tokens.push({
+        kind: "amount",
+        percent: /%|percent/i.test(unit) ? Number(quantity.replace(",", ".")) : undefined,
+      });
+    else if (number) tokens.push({ kind: "word", key: fold(whole), number, hasPrefix: !!prefix, ...place });
+    else if (word) tokens.push({ kind: "word", key: stem(fold(word)), ...place });
+    else if ("&+/".includes(mark)) tokens.push({ kind: "word", key: mark === "/" ? "or" : "and", ...place });
+    else
+      tokens.push({
+        kind:
+          mark === "..."
+            ? "ellipsis"
+            : (MARKS.find(([, marks]) => marks.includes(mark.trim() || mark))?.[0] ?? "comma"),
+      });
+  }
+  return { text, tokens };
+}

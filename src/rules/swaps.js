@@ -1,0 +1,36 @@
+import { combinedRating } from "./combinedRating.js";
+
+const MOST_SWAPS = 5;
+
+const lastWord = ({ name }) => name.toLowerCase().split(" ").at(-1);
+
+// Lower is closer: a role that both foods list first, and then a shared noun, as in "lactose-free milk".
+function distance(food, candidate, jobOf) {
+  const jobs = candidate.roles.map(jobOf);
+  const gaps = food.roles.map((role, position) =>
+    jobs.includes(jobOf(role)) ? position * 2 + Math.min(1, jobs.indexOf(jobOf(role))) : Infinity,
+  );
+  const gap = Math.min(...gaps);
+  return gap < Infinity && lastWord(food) === lastWord(candidate) ? gap - 0.5 : gap;
+}
+
+/**
+ * Up to five foods that do the same job as `food` and are 0 or 1 for every active profile, none
+ * unrated. Only when no food shares a role does it look to the role's wider group.
+ */
+export function findSwaps(food, { foods, roleGroups, profileIds, overrides }) {
+  function closest(jobOf) {
+    const found = [];
+    for (const candidate of foods) {
+      const gap = candidate.id === food.id ? Infinity : distance(food, candidate, jobOf);
+      if (gap === Infinity) continue;
+      const { rating, isIncomplete } = combinedRating(candidate, profileIds, overrides.get(candidate.id));
+      if (rating !== null && rating < 2 && !isIncomplete)
+        found.push({ candidate, cost: gap + rating * 0.25 });
+    }
+    return found.sort((a, b) => a.cost - b.cost || b.candidate.familiarity - a.candidate.familiarity);
+  }
+  const sameRole = closest((role) => role);
+  const found = sameRole.length > 0 ? sameRole : closest((role) => roleGroups.get(role));
+  return found.slice(0, MOST_SWAPS).map(({ candidate }) => candidate);
+}
