@@ -1,5 +1,5 @@
-import { DOSE_PROFILES } from "./profiles.js";
-import { doseLevels } from "./rating/doseLevels.js";
+import { DOSE_PROFILES, FODMAP_PARTS, isAllergen } from "./profiles.js";
+import { countedValue, doseLevels } from "./rating/doseLevels.js";
 
 export const MOST_GRAMS = 10000;
 
@@ -55,12 +55,43 @@ export const followsAmount = (food, profileId) =>
   food.ratings[profileId]?.basis === "figures" &&
   doseLevels(food, 0)[profileId].rating === 0;
 
-/** The weights at which ratings 1, 2 and 3 begin, or null when no amount can be offered or none is needed. */
+// A 0 with no figure behind it speaks only for the typical portion, and so does a total that includes one.
+function mostGramsKnown(food, profileId) {
+  const parts = { fodmap: FODMAP_PARTS, fructose: ["fructose", "sorbitol"] }[profileId] ?? [profileId];
+  const isMeasured = (id) => {
+    const value = countedValue(food, id);
+    return value ? value.qualifier !== "atLeast" : id === "lactose" && food.ratings.dairy?.rating === 0;
+  };
+  return parts.every(isMeasured) ? Infinity : food.portionGrams;
+}
+
+/** The rating of another amount, or null when the rating does not follow the amount. */
+export function ratingAt(food, profileId, grams) {
+  if (!followsAmount(food, profileId)) return null;
+  const { rating } = doseLevels(food, grams)[profileId];
+  return { rating, isIncomplete: rating < 2 && grams > mostGramsKnown(food, profileId) };
+}
+
+/** The last weights that rate 0, 1 and 2, or null when no amount can be offered or none is needed. */
 export function amountBands(food, profileId) {
   if (!followsAmount(food, profileId)) return null;
-  const edges = [0, 1, 2].map((worst) => mostGramsRated(worst, food, profileId));
-  if (edges[0] === 0 || edges[0] > food.portionGrams * MOST_PORTIONS) return null;
-  return { edges, toleratedGrams: roundDown(edges[0]) };
+  const lowEdge = mostGramsRated(0, food, profileId);
+  if (lowEdge === 0 || lowEdge > Math.min(food.portionGrams * MOST_PORTIONS, mostGramsKnown(food, profileId)))
+    return null;
+  const edges = [lowEdge, mostGramsRated(1, food, profileId), mostGramsRated(2, food, profileId)];
+  // Rounding must not push a portion that rates 0 past its own limit.
+  const shownEdges = edges.map((edge) =>
+    Math.max(roundDown(edge), edge >= food.portionGrams ? food.portionGrams : 0),
+  );
+  return { edges, shownEdges, toleratedGrams: shownEdges[0] };
+}
+
+/** Where `grams` lies on a bar of four equal bands, from 0 to 1. */
+export function positionInBands({ edges }, grams) {
+  const band = edges.filter((edge) => grams > edge).length;
+  const from = edges[band - 1] ?? 0;
+  const within = band === edges.length ? 1 - from / grams : (grams - from) / (edges[band] - from);
+  return (band + within) / (edges.length + 1);
 }
 
 /** The most that is well tolerated for all of `profileIds` together, or null when that cannot be said. */
@@ -72,8 +103,8 @@ export function overallAmount(food, profileIds, overrides) {
     const bands = isScaled && amountBands(food, id);
     if (bands) limits.push(bands.toleratedGrams);
     else if ((overrides?.[id] ?? food.ratings[id]?.rating) !== 0) return null;
-    // A 0 with no figure behind it speaks only for the typical portion.
-    else if (!isScaled) cap = food.portionGrams;
+    else if (isAllergen(id) && food.ratings[id]?.rating !== 0) return null;
+    else if (!isAllergen(id)) cap = Math.min(cap, isScaled ? mostGramsKnown(food, id) : food.portionGrams);
   }
   return limits.length > 0 ? Math.min(cap, ...limits) : null;
 }

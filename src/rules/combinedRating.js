@@ -1,7 +1,5 @@
 import { isAllergen, PROFILE_IDS } from "./profiles.js";
 
-export const RATINGS = [0, 1, 2, 3];
-
 const UNRATED = "-";
 const POSITIONS = new Map(PROFILE_IDS.map((id, position) => [id, position]));
 

@@ -4,6 +4,8 @@
 export const KEY_FIELDS = {
   notes: ["foodId"],
   overrides: ["foodId", "profileId"],
+  stars: ["foodId"],
+  ownFoods: ["foodId"],
 };
 
 export const COLLECTIONS = Object.keys(KEY_FIELDS);

@@ -4,7 +4,7 @@ import { perCollection } from "./changes.js";
 import { ENTRY_SCHEMAS } from "./entries.js";
 
 export const BACKUP_FORMAT = "sitswell-backup";
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 export const BACKUP_LIMIT_MB = 50;
 
 /** `reason` names the cause, and `details` fill in its message. */
@@ -45,8 +45,9 @@ export function readBackup(bytes) {
   const version = checked(z.number().int().positive(), file.version, "version");
   if (version > BACKUP_VERSION) throw new BackupRefusal("newer");
 
+  const lists = version === 1 ? { ...file, stars: [], ownFoods: [] } : file;
   const entries = perCollection((collection) =>
-    checked(z.array(z.unknown()), file[collection], collection).map((entry, index) =>
+    checked(z.array(z.unknown()), lists[collection], collection).map((entry, index) =>
       checked(ENTRY_SCHEMAS[collection], entry, `${collection}, entry ${index + 1}`),
     ),
   );

@@ -1,6 +1,6 @@
 import { MINOR_SHARE } from "../rating/mixture.js";
 import { isName, withoutClaims } from "./claims.js";
-import { segment } from "./segments.js";
+import { readSegments } from "./segments.js";
 import { tokenise } from "./tokens.js";
 
 export const LABEL_LIMIT = 20000;
@@ -72,7 +72,7 @@ function step(level, next) {
  */
 export function parseLabel(label, lexicon) {
   const { text, tokens } = tokenise(label);
-  const segments = segment(tokens, lexicon);
+  const segments = readSegments(tokens, lexicon);
   const mentions = [];
   let level = openLevel();
   let isCutOff =

@@ -45,7 +45,7 @@ const isStrayNumber = (segment, previous) =>
   previous?.kind === "food";
 
 /** Replaces each run of word tokens by the names that it holds. Neighbouring unknown words join up. */
-export function segment(tokens, lexicon) {
+export function readSegments(tokens, lexicon) {
   const segments = [];
   let run = [];
   function flush() {

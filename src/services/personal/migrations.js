@@ -9,6 +9,11 @@ export const MIGRATIONS = [
      foodId INTEGER, profileId TEXT, rating INTEGER NOT NULL, updatedAt TEXT NOT NULL,
      PRIMARY KEY (foodId, profileId)
    ) WITHOUT ROWID;`,
+  // Own foods have text ids, which an INTEGER column keeps as text in a table without rowids.
+  `CREATE TABLE FoodStar (foodId INTEGER PRIMARY KEY, updatedAt TEXT NOT NULL) WITHOUT ROWID;
+   CREATE TABLE OwnFood (
+     foodId TEXT PRIMARY KEY, definition TEXT NOT NULL, updatedAt TEXT NOT NULL
+   ) WITHOUT ROWID;`,
 ];
 
 export class NewerDatabaseError extends Error {}

@@ -1,4 +1,4 @@
-import { planImport, planUndo, removals } from "../../rules/backup/changes.js";
+import { COLLECTIONS, planImport, planUndo, removals } from "../../rules/backup/changes.js";
 import { ENTRY_SCHEMAS } from "../../rules/backup/entries.js";
 import { migrate } from "./migrations.js";
 import { createQueue } from "./queue.js";
@@ -84,6 +84,12 @@ export function createPersonalData({ sqlite, keyValues }) {
     getNote: async (foodId) => (await readEntries(db, "notes", { foodId }))[0] ?? null,
     saveNote: (foodId, text) =>
       text.trim() === "" ? remove("notes", { foodId }) : put("notes", { foodId, text }),
+    listStarredFoodIds: () => listFoodIds("stars"),
+    setStarred: (foodId, isStarred) => (isStarred ? put : remove)("stars", { foodId }),
+    listOwnFoods: () => readEntries(db, "ownFoods"),
+    saveOwnFood: (foodId, definition) => put("ownFoods", { foodId, definition }),
+    deleteOwnFood: (foodId) =>
+      carryOut((current) => removals(current, COLLECTIONS, (entry) => entry.foodId === foodId)),
     deleteAll: () => carryOut((current) => removals(current, ["notes", "overrides"])),
     exportAll: async () => ({ settings: await getSettings(), ...(await readEverything(db)) }),
     importAll,

@@ -7,6 +7,8 @@ const ROWS_PER_STATEMENT = 1000;
 const TABLES = {
   notes: { table: "FoodNote", columns: ["foodId", "text", "updatedAt"], asJson: ["text"] },
   overrides: { table: "RatingOverride", columns: ["foodId", "profileId", "rating", "updatedAt"], asJson: [] },
+  stars: { table: "FoodStar", columns: ["foodId", "updatedAt"], asJson: [] },
+  ownFoods: { table: "OwnFood", columns: ["foodId", "definition", "updatedAt"], asJson: ["definition"] },
 };
 
 // Rows travel as one JSON parameter, so a thousand cost one call to the database.

@@ -1,0 +1,88 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { Dialog } from "react-native-paper";
+import { radius, space } from "../theme/tokens.js";
+import Button from "./Button.js";
+import ChoicePicker from "./ChoicePicker.js";
+import IconDisc from "./IconDisc.js";
+import Row from "./Row.js";
+import Text from "./Text.js";
+
+/**
+ * Draws the store's `ask`. A question has either `answers`, each a button with an optional
+ * explanation, or `choices` for a picker that starts at `current`.
+ */
+export default function QuestionDialog({
+  icon,
+  tone,
+  title,
+  body,
+  cancelTitle,
+  answers,
+  choices,
+  current,
+  answer,
+}) {
+  const { t } = useTranslation();
+  const [position, setPosition] = useState(() =>
+    Math.max(0, choices?.findIndex(({ value }) => value === current) ?? 0),
+  );
+  const offered = answers ?? [{ title: t("common.save"), value: choices[position].value }];
+  const cancel = () => answer(undefined);
+  const buttonFor = ({ title: words, kind, value }) => (
+    <Button key={words} title={words} kind={kind} style={styles.pill} onPress={() => answer(value)} />
+  );
+
+  // Paper draws the dialog. The Modal around it holds focus and takes Android's back button.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={cancel}
+    >
+      <Dialog visible onDismiss={cancel} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.heading}>
+            <IconDisc name={icon} tone={tone} size={56} />
+            <Text variant="headline" level={2} centred>
+              {title}
+            </Text>
+            {body && (
+              <Text quiet centred>
+                {body}
+              </Text>
+            )}
+          </View>
+          {choices && (
+            <ChoicePicker label={title} choices={choices} position={position} onChange={setPosition} />
+          )}
+          {offered
+            .filter(({ explanation }) => explanation)
+            .map((explained) => (
+              <View key={explained.title} style={styles.explained}>
+                {buttonFor(explained)}
+                <Text variant="small" quiet centred>
+                  {explained.explanation}
+                </Text>
+              </View>
+            ))}
+          <Row wraps>
+            {buttonFor({ title: cancelTitle ?? t("common.cancel"), kind: "outline" })}
+            {offered.filter(({ explanation }) => !explanation).map(buttonFor)}
+          </Row>
+        </ScrollView>
+      </Dialog>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { alignSelf: "center", width: "88%", maxWidth: 400, maxHeight: "88%", borderRadius: radius.xl },
+  content: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.md },
+  heading: { alignItems: "center", gap: space.sm },
+  explained: { gap: space.xs },
+  pill: { flexGrow: 1, minWidth: "45%", borderRadius: radius.pill },
+});

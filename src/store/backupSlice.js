@@ -1,0 +1,74 @@
+import i18n from "../i18n/index.js";
+import { countEntries, previewImport } from "../rules/backup/changes.js";
+import { BackupRefusal, checkBackupSize, readBackup, writeBackup } from "../rules/backup/format.js";
+
+export function backupSlice(set, get, { personal, files }) {
+  // The share sheet and the file picker both throw when opened twice, so one task runs at a time.
+  async function asTask(name, work) {
+    if (get().task) return;
+    set({ task: { name } });
+    await get().attempt(name, work);
+    set({ task: null });
+  }
+
+  async function pickBackup() {
+    const file = await files.pickFile();
+    if (!file) return undefined;
+    try {
+      checkBackupSize(file.size);
+      const backup = readBackup(await file.readBytes());
+      return { backup, ...previewImport(await personal.exportAll(), backup) };
+    } catch (error) {
+      if (!(error instanceof BackupRefusal)) throw error;
+      get().showToast(i18n.t("backup.refused"), {
+        detail: i18n.t(`backup.refusals.${error.reason}`, error.details),
+        isError: true,
+      });
+      return undefined;
+    }
+  }
+
+  async function showOutcome(name, receipt) {
+    set({ undoable: receipt ? { name, receipt } : null });
+    // The write has committed by now, so a failed read must not be reported as a failed write.
+    if (!(await get().attempt("reload", get().loadPersonalData))) return;
+    const detail = receipt?.settingsError && i18n.t("backup.settingsNotSaved");
+    get().showToast(i18n.t(`backup.done.${name}`), { detail });
+  }
+
+  return {
+    task: null,
+    undoable: null,
+
+    exportBackup: () =>
+      asTask("export", async () => {
+        const now = new Date().toISOString();
+        const text = writeBackup(await personal.exportAll(), (id) => get().foodsById.get(id)?.name, now);
+        await files.shareJson(`sitswell-backup-${now.slice(0, 10)}.json`, text);
+      }),
+
+    /** `chooseMode(preview)` asks the user for "merge" or "replace", and may decline. */
+    importBackup: (chooseMode) =>
+      asTask("import", async () => {
+        const preview = await pickBackup();
+        const mode = preview && (await chooseMode(preview));
+        if (!mode) return;
+        const showProgress = (progress) => set({ task: { name: "import", progress } });
+        showProgress(0);
+        await showOutcome("import", await personal.importAll(mode, preview.backup, showProgress));
+      }),
+
+    /** `confirm(counts)` asks the user first. */
+    deleteAll: (confirm) =>
+      asTask("deleteAll", async () => {
+        if (await confirm(countEntries(await personal.exportAll())))
+          await showOutcome("deleteAll", await personal.deleteAll());
+      }),
+
+    undo: () =>
+      asTask("undo", async () => {
+        await personal.undo(get().undoable.receipt);
+        await showOutcome("undo");
+      }),
+  };
+}
