@@ -66,7 +66,7 @@ blueberries and their relatives:
 currants and gooseberries:
   fructose: 1 Currants and gooseberries hold a little more fructose than glucose.
   sorbitol mannitol: 0 Currants and gooseberries hold only traces of sorbitol and mannitol.
-  fructans: 1 Currants and their relatives hold some fructans, which add up over a bowlful.
+  fructans: 1 Fresh currants and gooseberries have had little testing for fructans, and several other berries hold some.
   galactans: 0 Currants and gooseberries do not store galactans.
   histamine: 0 Currants and gooseberries hold next to no histamine.
   salicylate: 3 Patient lists put berries of the currant group in the highest salicylate group.

@@ -29,9 +29,9 @@ headed cabbages:
   oxalate: 0 Cabbages hold little oxalate.
   nickel: 0 Cabbages bring little nickel in a usual portion.
 flowering brassicas:
-  fructose: 0 Broccoli, cauliflower and their close relatives hold little or no fructose beyond their glucose.
-  sorbitol: 0 Broccoli, cauliflower and their close relatives hold little sorbitol.
-  mannitol: 0 Broccoli, cauliflower and their close relatives hold little mannitol.
+  fructose: 0 The leafier relatives of broccoli hold little or no fructose beyond their glucose.
+  sorbitol: 0 The leafier relatives of broccoli are likely to hold too little sorbitol to count in a side portion.
+  mannitol: 0 Unlike cauliflower, broccoli and its leafier relatives hold little mannitol.
   fructans: 0 Flowering brassicas hold some fructans, but a small side portion usually stays under the limit.
   galactans: 0 Broccoli, cauliflower and their close relatives hold no more than small amounts of galactans.
   histamine: 0 Broccoli, cauliflower and their close relatives hold next to no histamine when fresh.
@@ -121,7 +121,7 @@ sour and succulent leaves:
 carrot family vegetables:
   fructose: 0 Vegetables of the carrot family hold little or no fructose beyond their glucose.
   sorbitol: 0 Vegetables of the carrot family hold little sorbitol.
-  mannitol: 0 Vegetables of the carrot family hold little mannitol.
+  mannitol: 0 Unlike celery, carrots and parsnips hold little mannitol, and this is likely to match them.
   fructans: 0 Vegetables of the carrot family store little in the way of fructans.
   galactans: 0 Vegetables of the carrot family hold no more than small amounts of galactans.
   histamine: 0 Vegetables of the carrot family hold next to no histamine when fresh.
@@ -139,15 +139,15 @@ inulin roots:
   oxalate: 1 Roots of the daisy family hold a modest amount of oxalate.
   nickel: 1 Roots of the daisy family can take up a moderate amount of nickel.
 edible thistles:
-  fructose: 0 Artichokes and cardoons hold little or no fructose beyond their glucose.
-  sorbitol: 0 Artichokes and cardoons hold little sorbitol.
-  mannitol: 0 Artichokes and cardoons hold little mannitol.
-  fructans: 3 Artichokes and cardoons store their energy as inulin, one of the fructans.
-  galactans: 0 Artichokes and cardoons hold no more than small amounts of galactans.
-  histamine: 0 Artichokes and cardoons hold next to no histamine when fresh.
-  salicylate: 2 Patient lists put artichoke in the high group for salicylate, and the cardoon is the same species.
-  oxalate: 1 Artichokes and cardoons hold a modest amount of oxalate.
-  nickel: 1 Artichokes and cardoons can take up a moderate amount of nickel.
+  fructose: 0 Artichokes hold little or no fructose beyond their glucose.
+  sorbitol: 0 Artichokes hold little sorbitol.
+  mannitol: 0 Artichokes hold little mannitol.
+  fructans: 3 Artichokes store their energy as inulin, one of the fructans.
+  galactans: 0 Artichokes hold no more than small amounts of galactans.
+  histamine: 0 Artichokes hold next to no histamine when fresh.
+  salicylate: 2 Patient lists put artichoke in the high group for salicylate.
+  oxalate: 1 Artichokes hold a modest amount of oxalate.
+  nickel: 1 Artichokes can take up a moderate amount of nickel.
 potato tubers:
   fructose: 0 Potatoes hold little or no fructose beyond their glucose.
   sorbitol: 0 Potatoes hold little sorbitol.
@@ -161,7 +161,7 @@ potato tubers:
 tropical starchy roots:
   fructose: 0 Starchy tropical roots hold little or no fructose beyond their glucose.
   sorbitol: 0 Starchy tropical roots hold little sorbitol.
-  mannitol: 0 Starchy tropical roots hold little mannitol.
+  mannitol: 0 Apart from sweet potato, starchy tropical roots are not known for mannitol.
   fructans: 0 These roots store their energy as starch rather than fructans.
   galactans: 0 Starchy tropical roots hold no more than small amounts of galactans.
   histamine: 0 Starchy tropical roots hold next to no histamine when fresh.
@@ -179,7 +179,7 @@ tomato fruits:
   oxalate: 1 Tomatoes and their close relatives hold a modest amount of oxalate.
   nickel: 0 Tomatoes and their close relatives bring little nickel in a usual portion.
 capsicum fruits:
-  fructose: 0 Peppers and chillies hold little or no fructose beyond their glucose.
+  fructose: 0 Peppers picked green hold little or no fructose beyond their glucose.
   sorbitol: 0 Peppers and chillies hold little sorbitol.
   mannitol: 0 Peppers and chillies hold little mannitol.
   fructans: 0 Peppers and chillies store little in the way of fructans.
@@ -211,7 +211,7 @@ aubergine fruits:
 winter squashes:
   fructose: 0 Pumpkins and winter squashes hold little or no fructose beyond their glucose.
   sorbitol: 0 Pumpkins and winter squashes hold little sorbitol.
-  mannitol: 0 Pumpkins and winter squashes hold little mannitol.
+  mannitol: 0 Apart from butternut, pumpkins and winter squashes are not known for mannitol.
   fructans: 1 Fructans vary between kinds of winter squash, and some pass the limit in a side portion.
   galactans: 1 Galactans vary between kinds of winter squash, and some pass the limit in a side portion.
   histamine: 0 Pumpkins and winter squashes hold next to no histamine when fresh.
@@ -239,12 +239,12 @@ Asian gourds:
   oxalate: 0 Watery gourds hold little oxalate.
   nickel: 0 Watery gourds bring little nickel in a usual portion.
 green pods:
-  fructose: 0 Young bean and pea pods hold little or no fructose beyond their glucose.
+  fructose: 0 Most young pods hold little or no fructose beyond their glucose.
   sorbitol: 0 Young bean and pea pods hold little sorbitol.
-  mannitol: 0 Young bean and pea pods hold little mannitol.
-  fructans: 0 Young bean and pea pods store little in the way of fructans.
+  mannitol: 0 Apart from mangetout, young pods hold little mannitol.
+  fructans: 0 Apart from mangetout, young bean and pea pods store little in the way of fructans.
   galactans: 0 Galactans build up as seeds ripen, so young pods hold few.
-  histamine: 0 Young pods hold next to no histamine when fresh.
+  histamine: 1 Young bean and pea pods hold little histamine but some other amines, and advice lists are divided.
   salicylate: 0 Patient lists put green beans low for salicylate, and similar pods are likely to match.
   oxalate: 2 Green bean pods hold a fair amount of oxalate.
   nickel: 1 Legumes gather nickel, and even their young pods bring a moderate amount.
@@ -269,10 +269,10 @@ legume sprouts:
   oxalate: 0 Sprouted legumes hold little oxalate.
   nickel: 2 Sprouts keep the nickel of the legume seeds that they grow from.
 young stems and shoots:
-  fructose: 0 Young stems and shoots hold little or no fructose beyond their glucose.
+  fructose: 0 Apart from asparagus, young stems and shoots hold little or no fructose beyond their glucose.
   sorbitol: 0 Young stems and shoots hold little sorbitol.
   mannitol: 0 Young stems and shoots hold little mannitol.
-  fructans: 0 Young stems and shoots store little in the way of fructans.
+  fructans: 0 Apart from asparagus, young stems and shoots store little in the way of fructans.
   galactans: 0 Young stems and shoots hold no more than small amounts of galactans.
   histamine: 0 Young stems and shoots hold next to no histamine when fresh.
   salicylate: 1 Stems and shoots range from low to medium on salicylate lists, so a middling level is the cautious reading.

@@ -1,11 +1,11 @@
 apple:
   id: 1001
-  also: [red apple, green apple, eating apple, Granny Smith, Pink Lady, Gala apple, Fuji apple, Braeburn, Honeycrisp, Cox apple, cooking apple, Bramley apple]
+  also: [red apple, green apple, eating apple, Granny Smith, Pink Lady, Gala apple, Fuji apple, Braeburn, Honeycrisp, Cox apple, cooking apple, Bramley apple, Red Delicious, Jonathan apple, McIntosh apple]
   portion: 150 g, 1 small apple
   roles: [hand fruit, stewing fruit]
   is: plant
   family: apples and their relatives
-  rows: { bls: F110100, frida: 2, fodmap: [apple, apple-granny-smith, apple-pink-lady], nickel: apple-red-with-peel-raw, oxalate: apples-raw-with-skin-2023 = 1 x 171688/4, salicylate: apple-granny-smith }
+  rows: { bls: F110100, frida: 2, fodmap: [apple, apple-granny-smith, apple-pink-lady, apple-jonathan], nickel: apple-red-with-peel-raw, oxalate: apples-raw-with-skin-2023 = 1 x 171688/4, salicylate: apple-granny-smith }
   tips:
     fructose: Cooking and peeling do not remove the fructose. An orange or a kiwi fruit is an easier snack.
     salicylate: Peeled Golden Delicious is the apple lowest in salicylate.
@@ -42,6 +42,8 @@ pear:
   is: plant
   family: apples and their relatives
   rows: { bls: F130100, frida: 9, fodmap: [pear, pear-packham], nickel: pear-with-peel-raw, oxalate: pears-raw-2023 = 1 x 169118/4 }
+  estimates:
+    histamine: 1 Pears hold little histamine, but some advice lists name them for other amines.
   tips:
     salicylate: Most of the salicylate is in the skin, so peel a ripe pear thickly.
     sorbitol: Pears hold sorbitol whether they are firm, ripe or cooked.
@@ -57,6 +59,7 @@ peeled pear:
   estimates:
     salicylate: 0 Patient lists put ripe, peeled pear in the lowest salicylate group.
     nickel: 1 Pears take up more nickel than apples, and peeling removes only part of it.
+    histamine: 1 Pears hold little histamine, but some advice lists name them for other amines.
   tips:
     salicylate: Choose soft, ripe fruit and peel it thickly.
 canned pear:
@@ -81,7 +84,7 @@ nashi pear:
   roles: hand fruit
   is: plant
   family: apples and their relatives
-  rows: { fodmap: nashi-pear }
+  rows: { cofid: 14-205, fodmap: nashi-pear }
   estimates:
     nickel: 1 Pears take up more nickel than apples do.
 quince:
@@ -126,7 +129,7 @@ peach:
   roles: [hand fruit, stewing fruit]
   is: plant
   family: stone fruit
-  rows: { bls: F203100, frida: 1853, fodmap: [peach, peach-yellow], nickel: peach-raw-frozen, oxalate: peaches-raw-2023 = 1 x 169928/3, salicylate: peach }
+  rows: { bls: F203100, frida: 1853, fodmap: [peach, peach-yellow, peach-clingstone], nickel: peach-raw-frozen, oxalate: peaches-raw-2023 = 1 x 169928/3, salicylate: peach }
   tips:
     sorbitol: A couple of thin slices is far easier than a whole peach.
 white peach:
@@ -150,6 +153,7 @@ canned peach:
   rows: { bls: F203902, frida: 434, oxalate: peaches-canned-juice-packed-2023 = 0.5 x 169930/2 }
   estimates:
     mannitol: 1 Canners use clingstone peaches, which can hold mannitol.
+    sorbitol fructans: 2 FODMAP testing finds half a cup of canned peaches high in sorbitol and fructans, even when drained.
   tips:
     fructose: The juice in the can is often pear, apple or grape, so drain it well.
 nectarine:
@@ -159,7 +163,7 @@ nectarine:
   roles: hand fruit
   is: plant
   family: stone fruit
-  rows: { frida: 610, fodmap: nectarine, fructans: nectarine, oxalate: nectarines-raw-2023 = 1 x 169914/3 }
+  rows: { bls: F202100, frida: 610, fodmap: nectarine, fructans: nectarine, oxalate: nectarines-raw-2023 = 1 x 169914/3 }
 apricot:
   id: 1016
   portion: 70 g, 2 apricots
@@ -248,9 +252,8 @@ canned cherry:
   is: plant
   family: stone fruit
   traits: [canned]
-  rows: { bls: F210902, salicylate: cherries-canned }
+  rows: { bls: F210902, salicylate: cherries-canned, oxalate: canned-cherries-2008 = 0.5 x 167770/1 }
   estimates:
-    oxalate: 1 Canned cherries have measured higher in oxalate than fresh ones.
     nickel: 1 Canned stone fruit tends to hold more nickel than fresh.
 glacé cherry:
   id: 1025
@@ -364,7 +367,7 @@ dried cherry:
     sulfites: Some brands add sulfites to keep the colour.
 orange:
   id: 1034
-  also: [navel orange, Valencia orange, blood orange, Cara Cara orange]
+  also: [navel orange, Valencia orange, blood orange, Cara Cara orange, citrus fruit]
   portion: 130 g, 1 medium orange
   wiki: Orange (fruit)
   roles: [sweet citrus, hand fruit]
@@ -407,6 +410,7 @@ tangelo:
   is: plant
   family: citrus fruit
   traits: [liberator]
+  rows: { salicylate: tangelo }
   estimates:
     salicylate: 3 Patient lists put tangelos in the highest salicylate group.
     fructans: 1 It is a cross with grapefruit, which holds some fructans.
@@ -633,6 +637,7 @@ raspberry:
   rows: { bls: F302100, frida: 1850, fodmap: raspberry, oxalate: raspberries-raw-2023 = 0.5 x 167755/1, salicylate: raspberries-fresh }
   estimates:
     fructans: 1 Raspberries hold some fructans, which count beyond a small handful.
+    oxalate: 1 Surveys of oxalate in raspberries disagree widely, so keep to a small portion.
   tips:
     oxalate: Older lists put raspberries very high. Newer measurements are much lower.
     fructans: A small handful suits most people.
@@ -800,11 +805,11 @@ ripe banana:
   is: plant
   family: bananas and plantains
   traits: [liberator, otherAmines]
-  rows: { bls: F503100, frida: 3, amines: banana-ripe-pulp-1986, nickel: banana-raw, oxalate: bananas-raw-2023 = 1 x 173944/5 }
+  rows: { bls: F503100, frida: 3, amines: banana-ripe-pulp-1986, nickel: banana-raw, oxalate: bananas-raw-2023 = 1 x 173944/5, fructans: banana-common }
   estimates:
     fructans: 2 Fructans build up as a banana ripens, and a whole spotted one tests high.
   tips:
-    fructans: A third of a ripe banana suits most people, as does a whole firm one.
+    fructans: A few slices of ripe banana suit most people, as does a whole firm one.
 sugar banana:
   id: 1074
   also: [lady finger banana, baby banana, apple banana]
@@ -1171,13 +1176,14 @@ black olives:
     salicylate: Black olives hold less salicylate than green ones.
 pimento-stuffed olives:
   id: 1106
-  also: [stuffed olives, cocktail olives]
+  also: [pepper-stuffed olives, cocktail olives]
   portion: 30 g, 8 olives
   wiki: Olive
   roles: [antipasto, pickle]
   is: [plant, nightshade]
   family: table olives
   traits: [fermented]
+  rows: { bls: H510900 }
   tips:
     fish: Similar jars are stuffed with anchovy, almond or cheese, so check which filling you have.
 physalis:
@@ -1197,7 +1203,7 @@ tamarillo:
   roles: tropical fruit
   is: nightshade
   family: nightshade berries
-  rows: { cofid: 14-264 }
+  rows: { cofid: 14-264, fodmap: tamarillo }
   estimates:
     salicylate: 1 Patient lists put tamarillo between low and moderate for salicylate.
 lulo:
@@ -1228,13 +1234,13 @@ grapes:
   roles: [hand fruit, berry]
   is: plant
   family: fruit flesh
-  rows: { bls: F310100, frida: 54, fodmap: [grapes, grapes-thompson], nickel: grapes-seedless-red-green-raw, oxalate: grapes-red-or-green-seedless-2023 = 0.5 x 174683/1, salicylate: [grapes-sultana, grapes-red] }
+  rows: { bls: F310100, frida: 54, fodmap: [grapes, grapes-thompson, grapes-red-globe, grapes-ralli-seedless, grapes-black-muscatel], nickel: grapes-seedless-red-green-raw, oxalate: grapes-red-or-green-seedless-2023 = 0.5 x 174683/1, salicylate: [grapes-sultana, grapes-red] }
   tips:
     fructose: Older lists call grapes low in FODMAPs, but later testing found excess fructose. Start with just a few.
     sulfites: Grapes are often shipped with sulfur dioxide pads. Little stays on the fruit, but wash it well or buy organic.
 kiwi fruit:
   id: 1112
-  also: [kiwi, green kiwi, gold kiwi, Chinese gooseberry, kiwi berry]
+  also: [kiwi, green kiwi, gold kiwi, Chinese gooseberry, kiwi berry, golden kiwi]
   portion: 70 g, 1 fruit
   wiki: Kiwifruit
   roles: [hand fruit, tropical fruit]
@@ -1321,9 +1327,8 @@ papaya:
   is: plant
   family: fruit flesh
   traits: [liberator]
-  rows: { bls: F517100, frida: 510, oxalate: papaya-ripe-raw-2014 }
+  rows: { bls: F517100, frida: 510, oxalate: papaya-ripe-raw-2014, fodmap: paw-paw }
   estimates:
-    sorbitol fructans: 0 Papaya tests low in sorbitol and fructans.
     salicylate: 0 Patient lists put papaya in the low salicylate group.
 green papaya:
   id: 1119
@@ -1418,7 +1423,7 @@ rhubarb:
     oxalate: Calcium in custard or yoghurt binds some of the oxalate, but a great deal remains.
 guava:
   id: 1126
-  also: [pink guava, guayaba, amrood]
+  also: [pink guava, guayaba, amrood, firm guava, unripe guava]
   portion: 90 g, 1 large guava
   roles: tropical fruit
   is: plant
@@ -1443,6 +1448,7 @@ feijoa:
     fructans: 0 Like the related guava, it is not known for fructans.
     salicylate: 2 It is a relative of the guava, which is rich in salicylate.
     oxalate: 3 Feijoa is among the fruits richest in oxalate.
+    sorbitol: 0 Like the related guava, it is not known for sorbitol.
 wax apple:
   id: 1128
   also: [rose apple, Java apple, water apple, jambu, Otaheite apple]
@@ -1464,11 +1470,11 @@ jamun:
   roles: [tropical fruit, berry]
   is: plant
   family: fruit flesh
+  rows: { oxalate: jambolan-raw-2014 }
   estimates:
     fructose: 1 Its fructose and glucose are close, and the balance varies.
     sorbitol fructans: 0 It is a relative of the guava, not the plum, and is not known for sorbitol or fructans.
     salicylate: 2 It is a relative of the guava, which is rich in salicylate.
-    oxalate: 2 Fruits of the myrtle family tend to hold a good deal of oxalate.
 dragon fruit:
   id: 1130
   also: [pitaya, pitahaya]
@@ -1480,6 +1486,7 @@ dragon fruit:
   rows: { fodmap: dragonfruit }
   estimates:
     oxalate: 2 Cactus fruits hold oxalate crystals, mostly around the seeds.
+    salicylate: 2 It has had little testing for salicylate, and elimination diets leave it out along with most other fruit.
 prickly pear:
   id: 1131
   also: [cactus fruit, cactus pear, Indian fig]
@@ -1491,6 +1498,7 @@ prickly pear:
   rows: { bls: F556100, fodmap: prickly-pear }
   estimates:
     oxalate: 2 Cactus fruits hold oxalate crystals, mostly around the seeds.
+    salicylate: 2 It has had little testing for salicylate, and elimination diets leave it out along with most other fruit.
 star fruit:
   id: 1132
   also: [carambola]
@@ -1502,6 +1510,7 @@ star fruit:
   rows: { bls: F553100, frida: 579, fodmap: carambola }
   estimates:
     oxalate: 3 Star fruit is among the foods richest in soluble oxalate.
+    salicylate: 2 It has had little testing for salicylate, and elimination diets leave it out along with most other fruit.
   tips:
     oxalate: Avoid it altogether with kidney disease, since it also holds a nerve toxin that weak kidneys cannot clear.
 jackfruit:
@@ -1511,9 +1520,13 @@ jackfruit:
   roles: tropical fruit
   is: plant
   family: fruit flesh
-  rows: { bls: F549100, oxalate: jackfruit-ripe-raw-2014 }
+  rows: { bls: F549100, usda: 174687, oxalate: jackfruit-ripe-raw-2014 }
+  ignore:
+    bls fructose: The American and British tables both find far more fructose in ripe jackfruit, about level with its glucose.
   estimates:
     fructans: 1 Ripe jackfruit holds some fructans.
+    sorbitol: 0 Like the related fig and breadfruit, it is not known for sorbitol.
+    salicylate: 2 It has had little testing for salicylate, and elimination diets leave it out along with most other fruit.
 young jackfruit:
   id: 1134
   also: [green jackfruit, canned young jackfruit, pulled jackfruit, kathal]
@@ -1527,6 +1540,7 @@ young jackfruit:
     fructose sorbitol: 0 It is picked before its sugars form, so it holds little fructose or sorbitol.
     fructans: 0 Canned, drained young jackfruit tests low in fructans.
     oxalate: 2 Ripe jackfruit holds a fair amount of oxalate, and the young fruit is likely to match.
+    salicylate: 2 It has had little testing for salicylate, and elimination diets leave it out along with most other fruit.
   tips:
     fodmap: Buy it plain in water or brine and rinse it. Ready-seasoned packs usually hold onion and garlic.
 breadfruit:
@@ -1549,6 +1563,7 @@ durian:
   rows: { fodmap: durian }
   estimates:
     histamine: 1 Ripe durian ferments quickly, which can form histamine and a little alcohol.
+    salicylate: 2 It has had little testing for salicylate, and elimination diets leave it out along with most other fruit.
 mangosteen:
   id: 1137
   portion: 60 g, 2 fruits
@@ -1557,6 +1572,7 @@ mangosteen:
   family: fruit flesh
   estimates:
     fructose sorbitol fructans: 0 Two mangosteens test low in excess fructose, sorbitol and fructans.
+    salicylate: 2 It has had little testing for salicylate, and elimination diets leave it out along with most other fruit.
 sapodilla:
   id: 1138
   also: [chikoo, chiku, sapota, naseberry]
@@ -1680,3 +1696,59 @@ fruit cocktail:
   made: { canned peach: 42, canned pear: 35, grapes: 11, canned pineapple: 9, maraschino cherry: 3 }
   traits: [canned]
   rows: { bls: F090902, nickel: fruit-cocktail-canned-in-light-syrup-solids-and-liquids }
+ripe guava:
+  id: 1149
+  also: [soft guava]
+  portion: 90 g, 1 large guava
+  wiki: Guava
+  roles: tropical fruit
+  is: plant
+  family: fruit flesh
+  estimates:
+    fructose: 1 FODMAP testing finds little excess fructose once guava is soft, though food tables find more in guava as a whole.
+    sorbitol fructans: 0 Guava tests low in sorbitol and fructans.
+    salicylate: 3 Patient lists put guava in the highest salicylate group.
+    histamine: 1 Some histamine advice lists warn of guava, though the evidence is weak.
+    oxalate: 2 Firm guava holds a good deal of oxalate, and ripe fruit is likely to match.
+  tips:
+    fructose: Wait until it smells sweet and gives when pressed.
+rosehip:
+  id: 1150
+  also: [rosehip purée]
+  portion: 30 g, 2 tablespoons of pulp
+  wiki: Rose hip
+  roles: stewing fruit
+  is: plant
+  family: fruit flesh
+  rows: { bls: F402100, frida: 27 }
+  estimates:
+    sorbitol: 1 Many fruits of the rose family hold sorbitol, and rosehips have had little testing.
+    fructans: 0 Most fruits of the rose family hold few fructans, and a portion is small.
+    salicylate: 2 Patient lists put even rosehip tea and syrup in the moderate salicylate group, and the pulp is stronger.
+    oxalate: 1 Seedy fruits of the rose family hold some oxalate.
+sea buckthorn:
+  id: 1151
+  also: [sea buckthorn berry, seaberry]
+  portion: 30 g, 3 tablespoons
+  wiki: Hippophae rhamnoides
+  roles: [berry, sour juice]
+  is: plant
+  family: fruit flesh
+  rows: { bls: F405100 }
+  estimates:
+    sorbitol fructans: 0 These sour berries hold little sugar of any kind, so a few spoonfuls bring little sorbitol or fructans.
+    salicylate: 3 Tart berries are among the fruits richest in salicylate.
+    oxalate: 1 Berries eaten with their skins and seeds hold some oxalate.
+freeze-dried raspberry:
+  id: 1152
+  also: [dried raspberry, raspberry powder]
+  portion: 10 g, half a cup
+  wiki: Raspberry
+  roles: [dried fruit, cake topping]
+  is: plant
+  family: dried soft and tropical fruit
+  traits: [liberator]
+  rows: { bls: F302400 }
+  estimates:
+    fructans: 1 A portion equals a handful of fresh raspberries, which hold some fructans.
+    oxalate: 1 Surveys of oxalate in raspberries disagree widely, so keep to a small portion.

@@ -5,7 +5,7 @@ onion:
   roles: onion flavour
   is: plant
   family: onion family
-  rows: { bls: G480100, frida: 716, fodmap: [onion-brown, onion-white], fructans: [onion-brown, onion-white], nickel: onion-mature-raw, oxalate: onions-raw-2023 = 1 x 170000/6 }
+  rows: { bls: G480100, frida: 716, fodmap: [onion-brown, onion-white, onion-yellow], fructans: [onion-brown, onion-white], nickel: onion-mature-raw, oxalate: onions-raw-2023 = 1 x 170000/6 }
   tips:
     fructans: Fructans dissolve in water but not in oil, so picking onion out of a soup does not help, while onion-infused oil is fine.
 red onion:
@@ -74,7 +74,7 @@ leek:
   roles: [onion flavour, green vegetable]
   is: plant
   family: onion family
-  rows: { bls: G470100, frida: 824, fodmap: leek, fructans: leek-bulb }
+  rows: { bls: G470100, frida: 824, fodmap: leek, fructans: [leek-bulb, leek-whole] }
   estimates:
     oxalate: 2 Leeks hold more oxalate than onions do.
   tips:
@@ -184,6 +184,7 @@ Chinese cabbage:
   rows: { bls: G321100, frida: 573 }
 Brussels sprouts:
   id: 2019
+  also: [sprouts]
   portion: 80 g, 4 sprouts
   wiki: Brussels sprout
   roles: brassica side
@@ -208,7 +209,7 @@ kalettes:
     nickel: 1 One of its parents, kale, holds a moderate amount of nickel.
 broccoli:
   id: 2021
-  also: [calabrese, broccoli florets]
+  also: [calabrese, broccoli florets, broccoli heads]
   portion: 75 g, 1 cup of florets
   roles: [brassica side, green vegetable]
   is: plant
@@ -309,7 +310,7 @@ cavolo nero:
     nickel: 1 Kales take up a moderate amount of nickel.
 collard greens:
   id: 2031
-  also: [collards, sukuma wiki, couve, haak]
+  also: [collards, couve, haak]
   portion: 75 g, 2 cups, chopped
   wiki: Collard (plant)
   roles: cooking greens
@@ -518,9 +519,10 @@ dandelion greens:
   roles: [salad leaf, cooking greens]
   is: plant
   family: leaf chicories
-  rows: { bls: G262100, fructans: dandelion-leaves }
+  rows: { bls: G262100 }
   estimates:
     oxalate: 2 Dandelion leaves hold a fair amount of oxalate.
+    fructans: 2 Dandelion stores its fructans mainly in the root, but FODMAP lists warn of the leaves too.
 spinach:
   id: 2054
   also: [English spinach, leaf spinach, palak, espinaca]
@@ -851,7 +853,9 @@ swede:
   roles: [root vegetable, starchy mash]
   is: plant
   family: turnips and radishes
-  rows: { bls: G611100, fodmap: swede, oxalate: rutabaga-2008 = 0.5 x 168455/2 }
+  rows: { bls: G611100, cofid: 13-359, fodmap: swede, oxalate: rutabaga-2008 = 0.5 x 168455/2 }
+  ignore:
+    bls fructose: The British and American tables both find more glucose than fructose in swede.
   estimates:
     salicylate: 0 Patient lists put swede in the negligible group for salicylate.
   tips:
@@ -919,6 +923,7 @@ yacón:
   roles: root vegetable
   is: plant
   family: inulin roots
+  rows: { fructans: yacon }
   estimates:
     fructose: 3 Yacón sweetens in storage as its fructans break down to free fructose.
 globe artichoke:
@@ -983,7 +988,7 @@ new potatoes:
     salicylate: 1 Patient lists put new and red potatoes in the medium group for salicylate.
 potato flakes:
   id: 2101
-  also: [dried potato, dehydrated potato, potato granules, instant potato]
+  also: [dried potato, dehydrated potato, potato granules]
   portion: 30 g, half a cup, dry
   wiki: Instant mashed potatoes
   roles: [starchy mash, thickener]
@@ -1125,6 +1130,7 @@ tomato:
   tips:
     histamine: Roasted red pepper or cooked carrot and beetroot can be blended into a red sauce without tomato.
     salicylate: Fresh, peeled tomato holds much less salicylate than paste, passata or ketchup.
+    fructose: Later FODMAP testing has found excess fructose in larger helpings, so keep to one small tomato.
 plum tomato:
   id: 2114
   also: [Roma tomato, San Marzano tomato]
@@ -1216,7 +1222,7 @@ tomatillo:
     histamine: 1 It is related to the tomato, which histamine advice lists name, but has had little testing.
 red pepper:
   id: 2122
-  also: [red bell pepper, red capsicum, bell pepper, sweet pepper, capsicum, Romano pepper, pimiento]
+  also: [peppers, red bell pepper, red capsicum, bell pepper, sweet pepper, capsicum, Romano pepper, pimiento]
   portion: 75 g, half a large pepper
   wiki: Bell pepper
   roles: [mediterranean vegetable, salad vegetable, stir-fry vegetable]
@@ -1238,7 +1244,7 @@ green pepper:
   rows: { bls: G541100, frida: 37, fodmap: capsicum-green, nickel: pepper-bell-green-raw, oxalate: peppers-green-raw-2023 = 2 x 170427/6, salicylate: peppers-sweet-green }
 yellow pepper:
   id: 2124
-  also: [yellow bell pepper, yellow capsicum, orange pepper, orange bell pepper]
+  also: [yellow bell pepper, yellow capsicum, orange pepper, orange bell pepper, orange capsicum]
   portion: 75 g, half a large pepper
   wiki: Bell pepper
   roles: [mediterranean vegetable, salad vegetable]
@@ -1266,7 +1272,7 @@ poblano:
     histamine: 1 Mild chillies hold little histamine, but their heat can bring on flushing.
 red chilli:
   id: 2127
-  also: [chilli, fresh chilli, chili, chilli pepper, chili pepper, red chili, chile, Fresno chilli]
+  also: [chilli, fresh chilli, chili, chilli pepper, chili pepper, red chili, chile, Fresno chilli, hot pepper]
   portion: 10 g, 1 chilli
   wiki: Chili pepper
   roles: heat
@@ -1339,7 +1345,7 @@ garden egg:
   family: aubergine fruits
 okra:
   id: 2135
-  also: [lady's fingers, bhindi, bamia, okro, quiabo]
+  also: [lady's fingers, bhindi, okro, quiabo]
   portion: 75 g, 7 pods
   roles: green vegetable
   is: plant
@@ -1348,6 +1354,7 @@ okra:
   estimates:
     fructans: 1 FODMAP testing finds that okra's fructans pass the limit just above a small portion.
     nickel: 1 Seedy pods such as okra bring a moderate amount of nickel.
+    histamine: 0 Fresh okra holds next to no histamine.
   tips:
     fructans: A few pods are usually tolerated, but a bowl of bhindi or okra soup holds several portions.
 cucumber:
@@ -1410,14 +1417,14 @@ marrow:
     salicylate: 1 Patient lists put marrow in the medium group for salicylate.
 pumpkin:
   id: 2142
-  also: [sugar pumpkin, winter squash, calabaza, kaddu, Queensland Blue pumpkin, Crown Prince squash]
+  also: [squash, sugar pumpkin, winter squash, calabaza, kaddu, Queensland Blue pumpkin, Crown Prince squash]
   portion: 80 g, half a cup, diced
   roles: squash
   is: plant
   family: winter squashes
   rows: { bls: G581100, frida: 366, nickel: squash-winter-fresh-frozen-boiled, oxalate: baked-unsalted-winter-squash-2023 = 0.5 x 170490/1 }
   tips:
-    fodmap: Kinds differ. Kabocha, sold in Australia as Kent or Japanese pumpkin, is the lowest in FODMAPs.
+    fodmap: Kinds of squash differ. Butternut is higher in FODMAPs, and kabocha, sold in Australia as Kent or Japanese pumpkin, is the lowest.
 butternut squash:
   id: 2143
   also: [butternut pumpkin]
@@ -1480,7 +1487,7 @@ canned pumpkin:
   rows: { frida: 422, oxalate: pumpkin-canned-with-no-salt-2023 = 1 x 168450/1 }
 chayote:
   id: 2149
-  also: [choko, cho cho, christophine, mirliton, chow chow, sayote]
+  also: [choko, cho cho, christophine, mirliton, chow chow squash, sayote]
   portion: 75 g, half a cup, diced
   roles: squash
   is: plant
@@ -1907,6 +1914,7 @@ kimchi:
     wheat gluten: The seasoning paste is sometimes thickened with wheat flour instead of rice.
     soy: Some brands season it with soy sauce or miso.
     molluscs: Home-made and restaurant kimchi can hold oysters.
+    sesame: It is often finished with sesame seeds or sesame oil.
   tips:
     fish crustaceans: Most kimchi is seasoned with fish sauce and salted shrimp. Look for a jar marked vegan.
 gherkin:
@@ -1935,8 +1943,8 @@ fermented cucumber:
   often: { mustard seeds: 0.5 }
   traits: [fermented]
   rows: { bls: G890702, salicylate: gherkins }
-  estimates:
-    fructans: 1 Fructans seep in from the garlic in the brine.
+  overrule:
+    fructans: 1 The garlic stays in the brine, so only the fructans that seep in are eaten.
 pickled onion:
   id: 2189
   also: [cocktail onion, pickled silverskin onion, pickled shallot]
@@ -1984,8 +1992,12 @@ pickled garlic:
   made: { garlic: 85, white vinegar: 11, sugar: 3, salt: 1 }
   traits: [pickled]
   rows: { bls: G491802 }
+  overrule:
+    fructans: 2 Much of the fructan content seeps into the vinegar, but how much stays in the cloves varies.
   risks:
     sulfites: Often treated with sulfites to keep the cloves white.
+  tips:
+    fructans: Drain it well, start with one clove, and do not cook with the liquid.
 pickled chilli:
   id: 2193
   also: [pickled jalapeño, pickled peppers, pepperoncini, guindilla]
@@ -1996,6 +2008,8 @@ pickled chilli:
   often: { garlic: 0.5, onion: 2 }
   traits: [pickled]
   rows: { bls: G550802 }
+  overrule:
+    fructans: 1 Any garlic or onion stays in the jar, so only the fructans that seep in are eaten.
   risks:
     sulfites: Often treated with sulfites to keep the colour.
 pickled radish:
@@ -2019,6 +2033,8 @@ pickled turnip:
   made: { turnip: 84, white vinegar: 9, beetroot: 4, salt: 3 }
   often: { garlic: 1 }
   traits: [pickled]
+  overrule:
+    fructans: 1 Any garlic stays in the jar, so only the fructans that seep in are eaten.
   risks:
     sulfites: Some brands are preserved with sulfites.
 pickled mustard greens:
@@ -2073,9 +2089,11 @@ roasted red pepper:
   often: { garlic: 1 }
   traits: [canned]
   rows: { bls: G543802 }
+  overrule:
+    fructans: 1 Any garlic stays in the jar, so only the fructans that seep in are eaten.
 mixed salad leaves:
   id: 2200
-  also: [salad leaves, mesclun, spring mix, mixed greens, baby leaf salad]
+  also: [salad leaves, mesclun, spring mix, mixed greens, baby leaf salad, salad greens]
   portion: 40 g, 2 handfuls
   wiki: Mesclun
   roles: salad leaf
@@ -2091,6 +2109,9 @@ mixed vegetables:
   roles: green vegetable
   made: { carrot: 35, peas: 25, sweetcorn: 20, green beans: 20 }
   rows: { nickel: mixed-vegetables-frozen-boiled }
+  overrule:
+    galactans: 2 Peas are rich in galactans, but they make up only about a quarter of the mix.
+    fructans: 1 The fructans come from the peas, which make up only about a quarter of the mix.
 wild garlic:
   id: 2202
   also: [ramsons, bear's garlic]
@@ -2102,3 +2123,71 @@ wild garlic:
   rows: { bls: G492100 }
   estimates:
     fructans: 1 The leaves hold far fewer fructans than a garlic bulb, but they have had little testing.
+Welsh onion:
+  id: 2203
+  also: [negi, naganegi, Japanese bunching onion, daepa]
+  portion: 30 g, half a stalk
+  wiki: Allium fistulosum
+  roles: onion flavour
+  is: plant
+  family: onion family
+  rows: { fodmap: onion-welsh }
+  estimates:
+    fructans: 2 One published figure is low, but the white stem of the very similar spring onion tests high in fructans.
+  tips:
+    fructans: Use the hollow green leaves and leave out the white stem.
+fennel fronds:
+  id: 2204
+  also: [fennel leaves, fennel tops]
+  portion: 15 g, 1 small handful
+  wiki: Fennel
+  roles: soft herb
+  is: plant
+  family: carrot family vegetables
+  rows: { fodmap: fennel-leaves }
+  estimates:
+    salicylate: 2 Patient lists put most leafy herbs high for salicylate, among them its close relative dill.
+    oxalate: 1 Leaves of the carrot family hold a fair amount of oxalate, but a portion is small.
+broccoli stalk:
+  id: 2205
+  also: [broccoli stem]
+  portion: 75 g, 1 thick stalk
+  wiki: Broccoli
+  roles: [brassica side, stir-fry vegetable]
+  is: plant
+  family: flowering brassicas
+  rows: { salicylate: broccoli }
+  estimates:
+    fructose: 2 FODMAP testing finds more excess fructose in the stalk than in the florets.
+    sorbitol: 1 Whole broccoli holds some sorbitol, and the stalk is likely to match.
+  tips:
+    fructose: Eat the florets, with only a few slices of stalk.
+creamed corn:
+  id: 2206
+  also: [cream-style corn, creamed sweetcorn]
+  portion: 125 g, half a cup
+  roles: green vegetable
+  made: { sweetcorn: 65, water: 29, sugar: 4, cornflour: 1.5, salt: 0.5 }
+  traits: [canned]
+  rows: { usda: 169215 }
+  estimates:
+    fructans: 1 FODMAP testing finds fructans in a larger helping of creamed corn.
+  risks:
+    dairy: Cans usually hold no milk, but home-made and restaurant versions are made with cream or butter.
+    wheat gluten: Home-made and restaurant versions are often thickened with wheat flour.
+  tips:
+    lactose: This rating is for the canned kind. Ask about milk and cream when eating out.
+chicory root:
+  id: 2207
+  also: [root chicory]
+  portion: 30 g, 1 small piece
+  wiki: Chicory
+  roles: root vegetable
+  is: plant
+  family: inulin roots
+  rows: { fructans: chicory-root }
+  estimates:
+    salicylate: 2 Patient lists put chicory leaves very high for salicylate, and the root has had little testing.
+    oxalate nickel: 1 Roots of the daisy family hold some oxalate and nickel.
+  tips:
+    fructans: It mostly turns up in herbal teas, coffee substitutes and high-fibre bars, so read the label.
