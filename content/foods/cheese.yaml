@@ -1,6 +1,6 @@
 Cheddar:
   id: 11001
-  also: [cheese, Cheddar cheese, mature Cheddar, sharp Cheddar, extra mature Cheddar, vintage Cheddar, tasty cheese, hard cheese]
+  also: [cheese, Cheddar cheese, mature Cheddar, sharp Cheddar, extra mature Cheddar, vintage Cheddar, tasty cheese, hard cheese, aged Cheddar]
   portion: 30 g, 1 matchbox-sized piece
   wiki: Cheddar cheese
   roles: [melting cheese, grating cheese]
@@ -90,6 +90,7 @@ Caerphilly:
   is: milk
   family: ripened firm cheese
   traits: [fermented]
+  rows: { cofid: 12-132 }
 
 Emmental:
   id: 11009
@@ -101,6 +102,8 @@ Emmental:
   family: ripened firm cheese
   traits: [aged]
   rows: { bls: M304600, frida: 261, amines: [cheese-emmental-1989, cheese-swiss-fluorometric], nickel: cheese-swiss }
+  risks:
+    meat beef: Often set with rennet from a calf's stomach, unless it is labelled vegetarian.
   tips:
     histamine: Histamine varies widely from one wheel to the next, so one good experience says little about another piece.
 
@@ -170,6 +173,7 @@ raclette:
   rows: { bls: M307700 }
   risks:
     yeast: Yeasts are usually among the cultures that ripen its rind.
+    meat beef: Often set with rennet from a calf's stomach, unless it is labelled vegetarian.
 
 Gouda:
   id: 11015
@@ -198,10 +202,11 @@ aged Gouda:
   rows: { bls: M402600 }
   risks:
     egg: Some makers add lysozyme, a preservative from egg white.
+    meat beef: Often set with rennet from a calf's stomach, unless it is labelled vegetarian.
 
 Edam:
   id: 11017
-  also: [Edam cheese, Edamer, queso de bola]
+  also: [Edam cheese, Edamer, queso de bola, Babybel]
   portion: 30 g, 1 matchbox-sized piece
   wiki: Edam cheese
   roles: melting cheese
@@ -223,6 +228,7 @@ Maasdam:
   is: milk
   family: ripened firm cheese
   traits: [fermented]
+  rows: { ciqual: 12741 }
 
 Jarlsberg:
   id: 11019
@@ -356,6 +362,8 @@ Mimolette:
   family: ripened firm cheese
   traits: [aged]
   rows: { ciqual: 12740 }
+  risks:
+    meat beef: Often set with rennet from a calf's stomach, unless it is labelled vegetarian.
   tips:
     salicylate: Its orange colour is annatto, which some people who react to salicylate also avoid.
 
@@ -451,6 +459,8 @@ Muenster:
   is: milk
   family: ripened firm cheese
   traits: [fermented]
+  risks:
+    nightshades: Its orange rind is coloured with paprika or annatto.
 
 smoked cheese:
   id: 11038
@@ -528,7 +538,7 @@ kefalotyri:
 
 Cotija:
   id: 11044
-  also: [queso Cotija, queso añejo]
+  also: [queso Cotija]
   portion: 15 g, 3 tablespoons, grated
   wiki: Cotija cheese
   roles: grating cheese
@@ -547,6 +557,7 @@ Brie:
   rows: { bls: M601700, frida: 1313 }
   risks:
     yeast: Yeasts are usually among the cultures that ripen its rind.
+    meat beef: Often set with rennet from a calf's stomach, unless it is labelled vegetarian.
   tips:
     histamine: Amines gather near the rind and rise as the cheese turns runny, so a young, firm piece is the better choice.
 
@@ -561,6 +572,7 @@ Camembert:
   rows: { bls: M602700, frida: 1277, amines: [cheese-camembert-1989, cheese-camembert-fluorometric] }
   risks:
     yeast: Yeasts are usually among the cultures that ripen its rind.
+    meat beef: Often set with rennet from a calf's stomach, unless it is labelled vegetarian.
 
 triple-cream cheese:
   id: 11047
@@ -574,11 +586,12 @@ triple-cream cheese:
   rows: { bls: M600900 }
   risks:
     yeast: Yeasts are usually among the cultures that ripen its rind.
+    meat beef: Often set with rennet from a calf's stomach, unless it is labelled vegetarian.
 
 goat's cheese:
   id: 11048
   also: [goat cheese, chèvre, goat's cheese log, crottin, bûche de chèvre]
-  portion: 30 g, 1 small wedge
+  portion: 30 g, 1 thick slice
   wiki: Goat cheese
   roles: soft cheese
   is: milk
@@ -587,6 +600,7 @@ goat's cheese:
   rows: { bls: M6A9600, frida: 1775 }
   risks:
     yeast: Yeasts are usually among the cultures that ripen its rind.
+    meat beef: French kinds are often set with rennet from a calf's or kid's stomach.
   tips:
     histamine: Fresh goat's cheese with no rind has had less time to form amines.
     dairy: Most people who are allergic to cow's milk react to goat's cheese too.
@@ -657,11 +671,12 @@ Limburger:
 Vacherin:
   id: 11054
   also: [Mont d'Or, Vacherin Mont d'Or]
-  portion: 30 g, 1 small wedge
+  portion: 30 g, 2 tablespoons
   roles: soft cheese
   is: milk
   family: ripened soft cheese
   traits: [aged]
+  rows: { ciqual: 12051 }
   risks:
     yeast: Yeasts are usually among the cultures that ripen its rind.
     meat beef: Usually set with rennet from a calf's stomach.
@@ -669,7 +684,7 @@ Vacherin:
 Harzer:
   id: 11055
   also: [Handkäse, sour milk cheese, Olomouc cheese]
-  portion: 30 g, 1 small wedge
+  portion: 30 g, 1 small round
   roles: soft cheese
   is: milk
   family: ripened soft cheese
@@ -727,7 +742,7 @@ Roquefort:
   rows: { bls: M012100, amines: cheese-roquefort-fluorometric }
   risks:
     yeast: Yeasts usually grow alongside the blue mould as it ripens.
-    meat: Set with rennet from an animal's stomach.
+    meat beef: Set with rennet from a lamb's or calf's stomach.
 
 Gorgonzola:
   id: 11060
@@ -766,6 +781,7 @@ feta:
   rows: { bls: M012200, frida: 73 }
   tips:
     histamine: It ripens in brine for months, so it holds more amines than its fresh look suggests. Ricotta or paneer crumbles in the same way.
+    meat: Most supermarket feta is vegetarian, but barrel-aged kinds can be set with rennet from a lamb or kid.
 
 salad cheese:
   id: 11063
@@ -792,6 +808,7 @@ halloumi:
     histamine: 1 It is not ripened, but long storage in brine can form a little histamine.
   tips:
     lactose: A slice or two is often tolerated where a whole plateful is not.
+    salicylate: It is often folded with a little mint, which you can rinse off.
 
 akkawi:
   id: 11065
@@ -865,7 +882,7 @@ burrata:
 ricotta:
   id: 11071
   also: [ricotta cheese, requesón, anari]
-  portion: 100 g, 6 tablespoons
+  portion: 124 g, half a cup
   roles: fresh cheese
   is: milk
   family: unripened cheese
@@ -884,7 +901,7 @@ mascarpone:
 
 cream cheese:
   id: 11073
-  also: [soft cheese, full-fat soft cheese, Philadelphia, light cream cheese, Frischkäse]
+  also: [soft cheese, full-fat soft cheese, Philadelphia, light cream cheese, Frischkäse, American Neufchâtel]
   portion: 30 g, 2 tablespoons
   roles: [fresh cheese, soft cheese]
   is: milk
@@ -946,8 +963,9 @@ fromage frais:
   is: milk
   family: unripened cheese
   traits: [cultured]
-  estimates:
-    lactose: 2 It is only lightly drained, so it keeps most of the lactose of milk.
+  rows: { cofid: 12-528 }
+  tips:
+    lactose: It is only lightly drained, so it keeps most of the lactose of milk.
 
 fresh goat's cheese:
   id: 11079
@@ -1069,7 +1087,7 @@ garlic and herb cream cheese:
   portion: 30 g, 2 tablespoons
   wiki: Boursin cheese
   roles: soft cheese
-  made: { cream cheese: 96, garlic: 2, parsley: 1, chives: 0.5, salt: 0.5 }
+  made: { cream cheese: 97, garlic: 1, parsley: 1, chives: 0.5, salt: 0.5 }
   rows: { bls: M827800 }
 
 pepper Jack:

@@ -1,6 +1,6 @@
 milk:
   id: 10001
-  also: [whole milk, cow's milk, full-fat milk, full-cream milk, fresh milk, UHT milk, long-life milk, pasteurised milk, raw milk, Jersey milk]
+  also: [whole milk, cow's milk, full-fat milk, full-cream milk, fresh milk, UHT milk, long-life milk, pasteurised milk, raw milk, Jersey milk, homogenised milk, homogenized milk, pasteurized milk]
   portion: 250 g, 1 glass
   roles: milk
   is: milk
@@ -12,7 +12,7 @@ milk:
 
 semi-skimmed milk:
   id: 10002
-  also: [low-fat milk, reduced-fat milk, 2% milk, 1% milk, half-fat milk, light milk]
+  also: [low-fat milk, reduced-fat milk, 2% milk, 1% milk, half-fat milk, light milk, lite milk, partly skimmed milk]
   portion: 250 g, 1 glass
   wiki: Fat content of milk
   roles: milk
@@ -73,6 +73,7 @@ buffalo milk:
   roles: milk
   is: milk
   family: plain milk
+  rows: { ciqual: 19270 }
 
 camel milk:
   id: 10008
@@ -102,7 +103,7 @@ single cream:
   roles: cream
   is: milk
   family: plain cream
-  rows: { frida: 662, cofid: 12-332 }
+  rows: { frida: 662, cofid: 12-332, oxalate: cream-fluid-light-2023 = 1 x 170857/2 }
   tips:
     lactose: Double cream holds less lactose, and can be thinned with lactose-free milk.
 
@@ -128,7 +129,7 @@ cream:
   family: plain cream
   rows: { bls: M173900, frida: 1174 }
   tips:
-    lactose: Whipping doubles the volume, so a spoonful of whipped cream brings less lactose than a spoonful of liquid.
+    lactose: This portion is only just under the limit, so a creamy sauce or dessert will pass it. Whipping makes a little go twice as far.
 
 clotted cream:
   id: 10013
@@ -175,12 +176,12 @@ lactose-free cream:
 sour cream:
   id: 10017
   also: [soured cream, smetana, Schmand, Mexican crema, cultured cream]
-  portion: 45 g, 3 tablespoons
+  portion: 36 g, 3 tablespoons
   roles: soured cream
   is: milk
   family: plain cream
   traits: [cultured]
-  rows: { bls: M172700, frida: 671, nickel: sour-cream }
+  rows: { bls: M172700, frida: 671, nickel: sour-cream, oxalate: cream-sour-2023 = 1 x 171257/1 }
   tips:
     lactose: Light versions hold more lactose than full-fat ones, and some have milk powder added.
 
@@ -199,7 +200,7 @@ crème fraîche:
 lactose-free sour cream:
   id: 10019
   also: [lactose-free crème fraîche]
-  portion: 45 g, 3 tablespoons
+  portion: 36 g, 3 tablespoons
   wiki: Sour cream
   roles: soured cream
   is: milk
@@ -237,7 +238,7 @@ low-fat yoghurt:
 
 Greek yoghurt:
   id: 10022
-  also: [Greek yogurt, strained yoghurt, Greek-style yoghurt, Greek-style yogurt, Turkish yoghurt, hung curd]
+  also: [Greek yogurt, strained yoghurt, Greek-style yoghurt, Greek-style yogurt, Turkish yoghurt, hung curd, fat-free Greek yoghurt, nonfat Greek yogurt]
   portion: 150 g, 1 small pot
   wiki: Strained yogurt
   roles: [yoghurt, soured cream]
@@ -257,8 +258,9 @@ goat's milk yoghurt:
   is: milk
   family: cultured milk
   traits: [cultured]
+  rows: { ciqual: 19556 }
   estimates:
-    lactose: 2 Goat's milk holds nearly as much lactose as cow's milk, and cultures use up only part of it.
+    lactose: 2 Some pots measure lower, but goat's milk holds nearly as much lactose as cow's milk and cultures use up only part of it.
 
 sheep's milk yoghurt:
   id: 10024
@@ -309,6 +311,7 @@ kefir:
   rows: { bls: M130300, frida: 1153 }
   tips:
     lactose: Its live cultures help to digest lactose, so some people manage a small glass. Lactose-free kefir is sold too.
+    histamine: It ferments for longer than yoghurt, with more kinds of microbe. A mild, fresh yoghurt is the gentler choice.
 
 lactose-free kefir:
   id: 10028
@@ -536,3 +539,47 @@ drinking yoghurt:
   made: { low-fat yoghurt: 75, water: 14, sugar: 8, strawberry: 3 }
   often: { cornflour: 0.5, high-fructose corn syrup: 3 }
   rows: { bls: M2L2200 }
+
+chocolate milk:
+  id: 10048
+  also: [chocolate-flavoured milk, choc milk]
+  portion: 250 g, 1 glass
+  roles: milk
+  made: { semi-skimmed milk: 94, sugar: 5, cocoa powder: 1.2 }
+  often: { cornflour: 0.4, skimmed milk powder: 1 }
+  rows: { bls: M206200, nickel: milk-chocolate-reduced-fat-fluid }
+  tips:
+    lactose: It holds about as much lactose as plain milk. Stir cocoa and sugar into lactose-free milk instead.
+
+ayran:
+  id: 10049
+  also: [salted yoghurt drink]
+  portion: 250 g, 1 glass
+  roles: yoghurt
+  made: { yoghurt: 62, water: 37, salt: 0.7 }
+  rows: { bls: M2S8300 }
+  tips:
+    lactose: Whisk lactose-free yoghurt with cold water and salt to make your own.
+
+probiotic milk drink:
+  id: 10050
+  also: [Yakult, Actimel, probiotic yoghurt drink]
+  portion: 100 g, 1 small bottle
+  wiki: Fermented milk products
+  roles: yoghurt
+  made: { skimmed milk: 75, water: 15, sugar: 10 }
+  often: { skimmed milk powder: 2, glucose-fructose syrup: 3 }
+  traits: [cultured]
+  rows: { bls: M2A2200 }
+  tips:
+    lactose: The thin kinds in the smallest bottles hold less lactose than the creamy ones.
+
+thickened cream:
+  id: 10051
+  portion: 30 g, 2 tablespoons
+  wiki: Cream
+  roles: cream
+  made: { cream: 99 }
+  often: { gelatine: 0.5 }
+  tips:
+    meat pork beef: This Australian cream is thickened with gelatine or with plant gums, and the label says which.

@@ -1,14 +1,17 @@
 egg:
   id: 13001
-  also: [hen's egg, chicken egg, whole egg, boiled egg, hard-boiled egg, soft-boiled egg, poached egg, free-range egg, pasteurised egg, liquid egg, egg wash]
+  also: [hen's egg, chicken egg, whole egg, boiled egg, hard-boiled egg, soft-boiled egg, poached egg, free-range egg, pasteurised egg, liquid egg]
   portion: 100 g, 2 medium eggs
   wiki: Eggs as food
   roles: [egg, binder]
   is: egg
   family: plain egg
-  rows: { bls: E111132, nickel: eggs-hard-boiled, oxalate: eggs-fresh-whole-boiled-1962, salicylate: eggs }
+  rows: { bls: E111132, nickel: eggs-hard-boiled, oxalate: egg-raw-whole-2023 = 1 x 171287/1, salicylate: eggs }
+  estimates:
+    mastocytosis: 1 Several advice lists name egg white as a histamine liberator. The evidence is weak, and many people manage it cooked.
   tips:
-    histamine mastocytosis: Cook the white until it is firm. Advice lists suspect egg white, above all when raw, of releasing histamine.
+    histamine: Cook the white until it is firm. Advice lists suspect egg white, above all when raw, of releasing histamine.
+    mastocytosis: Try the yolk alone first, then a whole egg cooked until firm.
     egg: Some people who react to lightly cooked egg can eat it well baked. Try this only with your allergy clinic's advice.
 
 egg white:
@@ -31,7 +34,7 @@ egg yolk:
   roles: [egg, binder]
   is: egg
   family: plain egg
-  rows: { bls: E112100, frida: 1230, salicylate: eggs }
+  rows: { bls: E112100, frida: 1230, salicylate: eggs, oxalate: egg-yolk-raw-fresh-2023 = 1 x 172184/1 }
   tips:
     egg: Some white always clings to a yolk, and the yolk has allergens of its own.
 
@@ -43,6 +46,8 @@ duck egg:
   is: egg
   family: plain egg
   rows: { bls: E131132, salicylate: eggs }
+  estimates:
+    mastocytosis: 1 Several advice lists name egg white as a histamine liberator. The evidence is weak, and many people manage it cooked.
   tips:
     egg: Most people who react to hen's eggs react to other birds' eggs too.
 
@@ -55,6 +60,8 @@ quail egg:
   is: egg
   family: plain egg
   rows: { bls: E101132, salicylate: eggs }
+  estimates:
+    mastocytosis: 1 Several advice lists name egg white as a histamine liberator. The evidence is weak, and many people manage it cooked.
 
 goose egg:
   id: 13006
@@ -64,6 +71,8 @@ goose egg:
   is: egg
   family: plain egg
   rows: { bls: E141132, salicylate: eggs }
+  estimates:
+    mastocytosis: 1 Several advice lists name egg white as a histamine liberator. The evidence is weak, and many people manage it cooked.
 
 egg powder:
   id: 13007
@@ -76,11 +85,12 @@ egg powder:
   rows: { bls: E111500 }
   estimates:
     histamine: 0 Drying fresh egg forms next to no histamine.
+    mastocytosis: 1 Several advice lists name egg white as a histamine liberator. The evidence is weak, and many people manage it cooked.
 
 egg white powder:
   id: 13008
   also: [dried egg white, albumen powder, egg white protein]
-  portion: 10 g, 2 tablespoons
+  portion: 14 g, 2 tablespoons
   wiki: Egg white
   roles: [binder, protein powder]
   is: egg
@@ -114,17 +124,19 @@ fried egg:
   roles: [egg, cooked breakfast]
   made: { egg: 105, rapeseed oil: 5 }
   often: { butter: 4 }
+  rows: { bls: Y710142 }
   tips:
     dairy: Ask for it to be fried in oil, in a clean pan.
 
 scrambled egg:
   id: 13012
-  portion: 130 g, 2 eggs
+  portion: 122 g, 2 eggs
   wiki: Scrambled eggs
   roles: [egg, cooked breakfast]
   made: { egg: 82, milk: 16, butter: 6, salt: 0.5 }
+  rows: { cofid: 12-945 }
   tips:
-    lactose dairy: Eggs scramble well with no milk at all. Use a little oil and a low heat.
+    lactose dairy: Cafés often add more milk or cream than a home cook would. Eggs scramble well with only a little oil and a low heat.
 
 omelette:
   id: 13013

@@ -13,7 +13,7 @@ cod:
 
 white fish:
   id: 16002
-  also: [fish, fish fillet, white fish fillet]
+  also: [fish, fish fillet, white fish fillet, flathead, gurnard, orange roughy]
   portion: 140 g, 1 fillet, weighed raw
   wiki: Whitefish (fisheries term)
   roles: white fish
@@ -99,7 +99,7 @@ hoki:
   is: fish
   family: fresh fish
   traits: [spoilsQuickly]
-  rows: { salicylate: fish }
+  rows: { salicylate: fish, cofid: 16-078 }
 
 plaice:
   id: 16010
@@ -170,7 +170,7 @@ sea bass:
   is: fish
   family: fresh fish
   traits: [spoilsQuickly]
-  rows: { salicylate: fish }
+  rows: { salicylate: fish, cofid: 16-385 }
   tips:
     histamine: A whole fish shows its age. Look for clear eyes and red gills, and have it gutted at once.
 
@@ -183,7 +183,7 @@ sea bream:
   is: fish
   family: fresh fish
   traits: [spoilsQuickly]
-  rows: { salicylate: fish }
+  rows: { salicylate: fish, cofid: 16-006 }
 
 monkfish:
   id: 16018
@@ -205,7 +205,7 @@ snapper:
   is: fish
   family: fresh fish
   traits: [spoilsQuickly]
-  rows: { salicylate: fish }
+  rows: { salicylate: fish, cofid: 16-126 }
 
 grouper:
   id: 16020
@@ -245,7 +245,7 @@ John Dory:
   is: fish
   family: fresh fish
   traits: [spoilsQuickly]
-  rows: { salicylate: fish }
+  rows: { salicylate: fish, cofid: 16-080 }
 
 redfish:
   id: 16024
@@ -265,7 +265,7 @@ tilapia:
   is: fish
   family: fresh fish
   traits: [spoilsQuickly]
-  rows: { nickel: tilapia-baked, oxalate: tilapia-dry-heat-cooked-2023 = 4 oz, salicylate: fish }
+  rows: { nickel: tilapia-baked, oxalate: tilapia-dry-heat-cooked-2023 = 4 oz, salicylate: fish, cofid: 16-154 }
 
 basa:
   id: 16026
@@ -356,7 +356,7 @@ skate:
   is: fish
   family: fresh fish
   traits: [spoilsQuickly]
-  rows: { salicylate: fish }
+  rows: { salicylate: fish, ciqual: 26052 }
 
 dogfish:
   id: 16035
@@ -456,6 +456,8 @@ tuna:
   family: fresh fish
   traits: [histidineRich]
   rows: { bls: T121100, frida: 904, oxalate: tuna-yellowfin-dry-heat-cooked-2023 = 4 oz, salicylate: fish }
+  estimates:
+    histamine: 3 Tuna is the commonest cause of histamine poisoning from fish, and steaks sold as fresh have often travelled for days.
   tips:
     histamine: Tuna high in histamine can look and smell normal. Stop eating if it tastes peppery or makes your mouth tingle.
 
@@ -515,7 +517,7 @@ sardines:
   traits: [histidineRich]
   rows: { bls: T105100, amines: sardine-fresh-1989, salicylate: fish }
   tips:
-    histamine: Pass over fish with red eyes or split bellies, which are signs of age.
+    histamine: This is for fresh fish, and canned sardines rate worse. Pass over any with red eyes or split bellies, which are signs of age.
 
 sprats:
   id: 16049
@@ -548,6 +550,8 @@ bonito:
   family: fresh fish
   traits: [histidineRich]
   rows: { bls: T120100, salicylate: fish }
+  estimates:
+    histamine: 3 Like tuna, its dark flesh forms histamine within hours when it is not kept ice-cold.
 
 swordfish:
   id: 16052
@@ -668,7 +672,7 @@ canned cod liver:
   is: fish
   family: preserved fish
   traits: [canned, spoilsQuickly]
-  rows: { bls: T045900, frida: 607, amines: cod-liver-canned-2022-0063 }
+  rows: { bls: T045900, amines: cod-liver-canned-2022-0063 }
 
 canned tuna in oil:
   id: 16063
@@ -727,6 +731,8 @@ canned herring:
   rows: { bls: T102702, amines: [herring-atlantic-canned-2021-0066, herring-canned-in-oil-2022-0063] }
   estimates:
     salicylate: 1 The fish holds next to no salicylate, but olive oil or spices in the can bring some.
+  risks:
+    nightshades mustard dairy: Often canned in a tomato, mustard or cream sauce.
 
 canned sprats:
   id: 16067
@@ -750,7 +756,7 @@ anchovies:
   is: fish
   family: preserved fish
   traits: [histidineRich, cured]
-  rows: { bls: T104702, frida: 1034 }
+  rows: { bls: T104702 }
   tips:
     fish: Anchovies hide in Worcestershire sauce, Caesar dressing, tapenade and many pasta sauces.
     histamine: They ripen in salt for months. Rinsing takes off the salt and leaves the histamine.
@@ -1001,7 +1007,7 @@ cod roe:
 
 smoked cod roe:
   id: 16091
-  also: [tarama, salted cod roe, tarako]
+  also: [salted cod roe, tarako]
   portion: 30 g, 2 tablespoons
   wiki: Roe
   roles: roe
@@ -1021,7 +1027,7 @@ bottarga:
 
 prawns:
   id: 16093
-  also: [shrimp, cooked prawns, cold-water prawns, peeled prawns]
+  also: [shrimp, cooked prawns, cold-water prawns, peeled prawns, school prawns]
   portion: 100 g, 2 handfuls, peeled
   wiki: Shrimp and prawn as food
   roles: shellfish
@@ -1038,7 +1044,7 @@ prawns:
 
 king prawns:
   id: 16094
-  also: [tiger prawns, jumbo shrimp, gambas, raw prawns]
+  also: [tiger prawns, jumbo shrimp, gambas, raw prawns, banana prawns]
   portion: 100 g, 8 prawns, peeled
   wiki: Shrimp and prawn as food
   roles: shellfish
@@ -1101,7 +1107,7 @@ spiny lobster:
 
 crab:
   id: 16099
-  also: [crab meat, brown crab, king crab, snow crab, blue crab, Dungeness crab, crab claws, soft-shell crab]
+  also: [crab meat, brown crab, king crab, snow crab, blue crab, Dungeness crab, crab claws, soft-shell crab, mud crab, blue swimmer crab]
   portion: 100 g, 1 small crab, picked
   wiki: Crab meat
   roles: shellfish
@@ -1113,6 +1119,7 @@ crab:
     sulfites: Frozen or packed crab often has sulfites added to keep its colour. Live crab is not treated.
   tips:
     fish: The crab in cheap sushi and salads is usually surimi, which is made from fish.
+    gluten wheat: This is for plain crab. Soft-shell crab is usually battered, and dressed crab can hold breadcrumbs.
 
 canned crab:
   id: 16100
@@ -1154,7 +1161,7 @@ dried shrimp:
 
 mussels:
   id: 16103
-  also: [blue mussels, green-lipped mussels, moules]
+  also: [blue mussels, green-lipped mussels]
   portion: 100 g, 20 mussels, shelled
   wiki: Mussel
   roles: shellfish
@@ -1176,6 +1183,10 @@ canned mussels:
   family: bivalves
   traits: [liberator, canned, spoilsQuickly]
   rows: { bls: T792702, frida: 635 }
+  estimates:
+    salicylate: 1 The mussels hold little salicylate, but olive oil or spices in the can bring some.
+  risks:
+    nightshades: Often canned in escabeche, a sauce made with paprika.
 
 oysters:
   id: 16105
@@ -1193,7 +1204,7 @@ oysters:
 clams:
   id: 16106
   also: [vongole, littleneck clams, Manila clams, quahog, pipis]
-  portion: 85 g, 15 clams, shelled
+  portion: 85 g, 9 small clams, shelled
   wiki: Clam
   roles: shellfish
   is: mollusc
@@ -1219,6 +1230,7 @@ cockles:
   is: mollusc
   family: bivalves
   traits: [liberator, spoilsQuickly]
+  rows: { cofid: 16-252 }
   estimates:
     nickel: 3 Cockles gather more nickel than most other shellfish.
   risks:
@@ -1227,7 +1239,7 @@ cockles:
 scallops:
   id: 16109
   also: [king scallops, queen scallops, bay scallops, sea scallops]
-  portion: 100 g, 4 large scallops
+  portion: 90 g, 6 scallops
   wiki: Scallop
   roles: shellfish
   is: mollusc
@@ -1248,6 +1260,7 @@ squid:
   is: mollusc
   family: squid and octopus
   traits: [liberator, spoilsQuickly]
+  rows: { cofid: 16-263 }
   tips:
     gluten: This is for plain squid. Calamari on a menu is nearly always floured or battered.
 
@@ -1291,6 +1304,9 @@ whelks:
   is: mollusc
   family: sea and land snails
   traits: [liberator, spoilsQuickly]
+  rows: { cofid: 16-268 }
+  risks:
+    gluten: Whelks and winkles in jars or from a stall often come in malt vinegar, which is made from barley.
 
 abalone:
   id: 16115
@@ -1304,13 +1320,17 @@ abalone:
 snails:
   id: 16116
   also: [escargots]
-  portion: 40 g, 6 snails, shelled
+  portion: 30 g, 6 snails, shelled
   wiki: Snails as food
   roles: shellfish
   is: mollusc
   family: sea and land snails
   traits: [liberator, spoilsQuickly]
   rows: { bls: V050100 }
+  estimates:
+    fructans: 2 The snails hold no fructans, but they are usually sold or served in garlic butter.
+  risks:
+    dairy: Usually sold or served in garlic butter.
   tips:
     molluscs: People allergic to house dust mites sometimes react to snails, even on first eating them.
 
@@ -1346,7 +1366,7 @@ sardines in tomato sauce:
   made: { sardines: 70, water: 17, tomato paste: 10, sunflower oil: 2, salt: 1 }
   often: { cornflour: 1, onion powder: 0.2 }
   traits: [histidineRich, canned]
-  rows: { bls: T817900, frida: 924, oxalate: sardines-pacific-tomato-sauce-canned-drained-with-bone-2023 = 4 oz }
+  rows: { bls: T817900, frida: 924 }
 
 mackerel in tomato sauce:
   id: 16120
@@ -1377,6 +1397,8 @@ pickled herring:
   often: { mustard seeds: 0.4, white wine vinegar: 4, dill: 0.3 }
   traits: [histidineRich, pickled]
   rows: { bls: T820802, frida: 47, amines: [herring-atlantic-marinated-2021-0066, herring-atlantic-marinated-2022-0063] }
+  tips:
+    dairy lactose: This is for herring in a clear marinade. Creamy sauces are usually made with sour cream or mayonnaise.
 
 marinated anchovies:
   id: 16123
@@ -1408,7 +1430,6 @@ surimi:
   often: { egg white: 3, crab: 1, cornflour: 2, paprika: 0.05, sorbitol: 1 }
   rows: { bls: T890100 }
   risks:
-    gluten: Often bound with ordinary wheat starch, which holds some gluten.
     soy: Many brands add soya protein or soya oil.
   tips:
     crustaceans: Although it is made from fish, the flavouring often comes from real crab.
@@ -1457,3 +1478,14 @@ dried squid:
   made: { squid: 280, sugar: 12, salt: 4 }
   often: { sorbitol: 3, MSG: 1, chilli flakes: 0.5 }
   traits: [cured]
+
+smoked oysters:
+  id: 16130
+  also: [canned oysters, canned smoked oysters]
+  portion: 60 g, 1 can, drained
+  wiki: Oyster
+  roles: shellfish
+  is: mollusc
+  family: bivalves
+  traits: [liberator, smoked, canned, spoilsQuickly]
+  rows: { bls: T780702 }

@@ -110,7 +110,7 @@ ostrich:
 
 beef:
   id: 14011
-  also: [stewing beef, braising steak, chuck, topside, silverside, beef shin, beef joint, diced beef, beef cheek]
+  also: [stewing beef, braising steak, chuck, topside, fresh silverside, beef shin, beef joint, diced beef, beef cheek, gravy beef]
   portion: 150 g, 1 serving, weighed raw
   roles: red meat
   is: beef
@@ -121,7 +121,7 @@ beef:
 
 steak:
   id: 14012
-  also: [beef steak, sirloin, ribeye, rump steak, fillet steak, beef fillet, beef tenderloin, filet mignon, T-bone, flank steak, skirt steak, porterhouse, Scotch fillet]
+  also: [beef steak, sirloin, ribeye, rump steak, fillet steak, beef fillet, beef tenderloin, filet mignon, T-bone, flank steak, skirt steak, porterhouse, Scotch fillet, rib of beef, prime rib, New York strip, eye fillet]
   portion: 225 g, 1 steak, weighed raw
   wiki: Beefsteak
   roles: red meat
@@ -147,7 +147,7 @@ beef brisket:
 
 beef ribs:
   id: 14014
-  also: [short ribs, beef short ribs, rib of beef, prime rib]
+  also: [short ribs, beef short ribs]
   portion: 150 g, 1 serving, weighed raw
   wiki: Short ribs
   roles: red meat
@@ -399,6 +399,7 @@ pork mince:
   rows: { bls: U020100, frida: 945 }
   tips:
     gluten fructans: Plain mince is only meat. Sausage meat looks alike but usually holds rusk and seasoning.
+    histamine: Cook it on the day you buy it, or choose frozen mince.
 
 lamb mince:
   id: 14040
@@ -409,6 +410,7 @@ lamb mince:
   is: meat
   family: fresh red meat
   traits: [spoilsQuickly]
+  rows: { cofid: 18-481 }
   tips:
     histamine: Cook it on the day you buy it, or choose frozen mince.
 
@@ -432,6 +434,8 @@ chicken mince:
   is: poultry
   family: fresh poultry
   traits: [spoilsQuickly]
+  tips:
+    histamine: Buy it frozen, or mince a fresh breast just before cooking.
 
 turkey mince:
   id: 14043
@@ -556,6 +560,8 @@ beef tongue:
   family: offal
   traits: [spoilsQuickly]
   rows: { bls: V591100, frida: 911 }
+  tips:
+    histamine: This is for fresh tongue. Sliced or canned ox tongue is cured, so treat it like corned beef.
 
 tripe:
   id: 14054
@@ -577,6 +583,8 @@ sweetbreads:
   family: offal
   traits: [spoilsQuickly]
   rows: { bls: V582100 }
+  tips:
+    gluten wheat: This is for plain sweetbreads. Restaurants usually flour or crumb them before frying.
 
 giblets:
   id: 14056
@@ -616,10 +624,9 @@ beef burger patty:
   wiki: Patty
   roles: burger patty
   made: { beef mince: 99, salt: 0.8, black pepper: 0.2 }
-  often: { onion: 8, wheat flour: 5, egg: 3 }
+  often: { onion: 8, breadcrumbs: 5, egg: 3 }
   risks:
     sulfites: In Britain and Ireland, fresh burgers are often preserved with sulfites.
-    yeast: Often bound with breadcrumbs, which are made with yeast.
     soy: Cheaper and frozen ones are often bulked out with soya protein.
   tips:
     gluten sulfites fructans: Plain mince and salt hold together well, so a home-made patty needs nothing else.
@@ -630,11 +637,10 @@ meatballs:
   portion: 140 g, 5 meatballs
   wiki: Meatball
   roles: mince
-  made: { beef mince: 48, pork mince: 32, onion: 12, wheat flour: 8, egg: 6, salt: 1, black pepper: 0.2 }
+  made: { beef mince: 48, pork mince: 32, onion: 12, breadcrumbs: 8, egg: 6, salt: 1, black pepper: 0.2 }
   often: { milk: 6, garlic: 1, Parmesan: 3 }
   risks:
     sulfites: Chilled raw meatballs are often preserved with sulfites in Britain.
-    yeast: Often bound with breadcrumbs, which are made with yeast.
     soy: Cheaper and frozen ones are often bulked out with soya protein.
 
 rotisserie chicken:
@@ -656,6 +662,7 @@ foie gras:
   portion: 50 g, 1 thick slice
   roles: [pate, offal]
   made: { duck liver: 98, salt: 1.2, sugar: 0.3, black pepper: 0.2 }
+  rows: { ciqual: 8321 }
   risks:
     sulfites yeast: Often seasoned with port or sweet wine.
 
@@ -667,3 +674,17 @@ duck confit:
   made: { duck: 120, salt: 1.5 }
   often: { garlic: 1, thyme: 0.2 }
   traits: [cured]
+
+leftover chicken:
+  id: 14064
+  also: [cold chicken, reheated chicken]
+  portion: 100 g, 1 serving, cooked
+  wiki: Leftovers
+  roles: poultry
+  is: poultry
+  family: fresh poultry
+  rows: { oxalate: chicken-roasted-meat-2023 = 3 oz }
+  estimates:
+    histamine: 2 Amines can build up in cooked meat during days in the fridge, and reheating does not remove them.
+  tips:
+    histamine: Freeze spare portions as soon as they have cooled, and thaw them quickly.

@@ -5,7 +5,7 @@ sugar:
   roles: sugar
   is: plant
   family: refined cane and beet sugars
-  rows: { bls: S111000, frida: 77, usda: 169655, nickel: sugar-white-granulated }
+  rows: { bls: S111000, frida: 77, usda: 169655, nickel: sugar-white-granulated, oxalate: sugar-granulated-2023 = 1 x 169655/2 }
   tips:
     fructose: The gut takes up the fructose in sugar along with its glucose. Very sweet meals can still be too much.
 brown sugar:
@@ -269,7 +269,7 @@ corn syrup:
     fructose: Plain corn syrup is based on glucose, unlike high-fructose corn syrup.
 high-fructose corn syrup:
   id: 20024
-  also: [HFCS, fructose-glucose syrup, fructose syrup, isoglucose]
+  also: [HFCS, glucose-fructose]
   portion: 20 g, 1 tablespoon
   roles: syrup
   is: corn
@@ -282,7 +282,6 @@ high-fructose corn syrup:
     wheat: American syrup is made from corn, but European fructose syrups can come from wheat starch.
 glucose-fructose syrup:
   id: 20025
-  also: [glucose-fructose]
   portion: 20 g, 1 tablespoon
   wiki: High-fructose corn syrup
   roles: syrup
@@ -303,6 +302,7 @@ barley malt extract:
   roles: syrup
   is: barley
   family: starch sugars
+  rows: { bls: C549000 }
   estimates:
     fructans: 1 Some of barley's fructans dissolve into the extract.
     histamine: 1 Some histamine advice lists are wary of malt, though the evidence is weak.
@@ -352,6 +352,10 @@ grape molasses:
   is: plant
   family: boiled fruit syrups
   rows: { bls: S157000 }
+  ignore:
+    bls sorbitol: It is scaled up from a borrowed figure for grape juice, and is far above what grapes and raisins measure.
+  estimates:
+    sorbitol: 1 Grapes hold only a little sorbitol, but boiling the juice down concentrates it.
   risks:
     sulfites: Grape must is often preserved with sulfites.
 fructose:
@@ -412,7 +416,7 @@ xylitol:
   risks:
     corn: Often made from corn cobs.
   tips:
-    fodmap: Keep it away from dogs, for which even a little is poisonous.
+    fodmap: Look for it in sugar-free gum and mints. Keep it away from dogs, for which even a little is poisonous.
 maltitol:
   id: 20036
   also: [maltitol syrup]
@@ -465,7 +469,7 @@ allulose:
 stevia:
   id: 20040
   also: [steviol glycosides, stevia extract, stevia drops, Reb A]
-  portion: 0.2 g, 4 drops
+  portion: 0.2 g, 2 drops
   roles: low-calorie sweetener
   is: plant
   family: purified sweeteners
@@ -474,7 +478,7 @@ stevia:
 monk fruit:
   id: 20041
   also: [monk fruit extract, luo han guo]
-  portion: 0.2 g, 4 drops
+  portion: 0.2 g, 2 drops
   wiki: Siraitia grosvenorii
   roles: low-calorie sweetener
   is: plant
@@ -492,7 +496,7 @@ aspartame:
     fodmap: It is a source of phenylalanine, so it does not suit people with phenylketonuria.
 sucralose:
   id: 20043
-  portion: 0.1 g, 2 drops
+  portion: 0.1 g, 1 drop
   roles: low-calorie sweetener
   is: plant
   family: purified sweeteners
@@ -501,7 +505,7 @@ sucralose:
 saccharin:
   id: 20044
   also: [sodium saccharin]
-  portion: 0.1 g, 2 drops
+  portion: 0.1 g, 1 drop
   roles: low-calorie sweetener
   is: plant
   family: purified sweeteners
@@ -516,7 +520,7 @@ acesulfame K:
 cyclamate:
   id: 20046
   also: [sodium cyclamate]
-  portion: 0.2 g, 4 drops
+  portion: 0.2 g, 2 drops
   roles: low-calorie sweetener
   is: plant
   family: purified sweeteners
@@ -569,6 +573,7 @@ pancake syrup:
   roles: syrup
   made: { corn syrup: 75, water: 25 }
   often: { high-fructose corn syrup: 35 }
+  rows: { nickel: syrup-pancake, oxalate: syrup-pancake-2023 = 1 x 169578/2 }
   tips:
     fructose: Ask for pure maple syrup instead.
 jam:
@@ -579,7 +584,7 @@ jam:
   roles: jam
   made: { sugar: 58, strawberry: 25, raspberry: 20, pectin: 0.7, citric acid: 0.3 }
   often: { glucose-fructose syrup: 20, blackberry: 10, apple: 10 }
-  rows: { frida: 1057, oxalate: jams-and-preserves-2023 = 1 x 169641/1 }
+  rows: { frida: 1057, oxalate: jams-and-preserves-2023 = 1 x 169641/1, ciqual: 31006 }
   overrule:
     oxalate: 0 A spoonful of jam has been measured low in oxalate, which outranks the estimate for its berries.
   tips:
@@ -592,7 +597,7 @@ strawberry jam:
   roles: jam
   made: { sugar: 58, strawberry: 45, pectin: 0.7, citric acid: 0.3 }
   often: { glucose-fructose syrup: 20 }
-  rows: { frida: 997, oxalate: jams-and-preserves-2023 = 1 x 169641/1 }
+  rows: { frida: 997, oxalate: jams-and-preserves-2023 = 1 x 169641/1, ciqual: 31024 }
   tips:
     fructose: A spoonful suits most people when it is made with plain sugar rather than a fructose syrup.
 raspberry jam:
@@ -603,7 +608,7 @@ raspberry jam:
   roles: jam
   made: { sugar: 58, raspberry: 45, pectin: 0.7, citric acid: 0.3 }
   often: { glucose-fructose syrup: 20 }
-  rows: { frida: 972 }
+  rows: { frida: 972, ciqual: 31062 }
   overrule:
     fructans: 0 A spoonful holds only a few raspberries, too few for their fructans to count.
 apricot jam:
@@ -614,6 +619,7 @@ apricot jam:
   roles: jam
   made: { sugar: 58, apricot: 45, pectin: 0.7, citric acid: 0.3 }
   often: { glucose-fructose syrup: 20 }
+  rows: { ciqual: 31037 }
   risks:
     sulfites: Cheaper jams and bakers' glazes are often made from sulfited pulp.
 blackcurrant jam:
@@ -633,6 +639,7 @@ blackberry jam:
   roles: jam
   made: { sugar: 58, blackberry: 45, pectin: 0.7, citric acid: 0.3 }
   often: { glucose-fructose syrup: 20 }
+  rows: { ciqual: 30990 }
 blueberry jam:
   id: 20059
   also: [blueberry preserves]
@@ -641,6 +648,7 @@ blueberry jam:
   roles: jam
   made: { sugar: 58, blueberry: 45, pectin: 0.7, citric acid: 0.3 }
   often: { glucose-fructose syrup: 20 }
+  rows: { ciqual: 31068 }
 cherry jam:
   id: 20060
   also: [black cherry jam, cherry preserves]
@@ -649,9 +657,10 @@ cherry jam:
   roles: jam
   made: { sugar: 58, cherry: 45, pectin: 0.7, citric acid: 0.3 }
   often: { glucose-fructose syrup: 20 }
-  rows: { frida: 916 }
+  rows: { frida: 916, ciqual: 31038 }
   estimates:
     salicylate: 3 Patient lists put this fruit and its jam in the highest salicylate group.
+    sorbitol: 1 Cherries are rich in sorbitol, which cooking does not remove, so a spoonful of a fruity jam can pass the limit.
 plum jam:
   id: 20061
   also: [damson jam, plum butter, powidl]
@@ -668,6 +677,7 @@ fig jam:
   wiki: Fruit preserves
   roles: jam
   made: { sugar: 52, fig: 50, lemon juice: 1.5, pectin: 0.7 }
+  rows: { ciqual: 30994 }
 lingonberry jam:
   id: 20063
   also: [lingonberry preserves]
@@ -723,7 +733,7 @@ guava paste:
   often: { corn syrup: 10 }
 apple butter:
   id: 20069
-  portion: 20 g, 1 tablespoon
+  portion: 17 g, 1 tablespoon
   roles: jam
   made: { apple: 180, sugar: 20, cinnamon: 0.4, cloves: 0.05 }
   often: { high-fructose corn syrup: 15 }
@@ -740,7 +750,7 @@ lemon curd:
 chocolate hazelnut spread:
   id: 20071
   also: [Nutella, chocolate spread, hazelnut spread]
-  portion: 20 g, 1 tablespoon
+  portion: 37 g, 2 tablespoons
   wiki: Chocolate spread
   roles: [sweet spread, nut butter]
   made: { sugar: 52, palm oil: 19, hazelnuts: 13, skimmed milk powder: 8, cocoa powder: 7.5, soya lecithin: 0.4 }
@@ -784,3 +794,26 @@ chocolate syrup:
   rows: { nickel: syrup-chocolate-flavored, oxalate: chocolate-syrup-2008 = 2 x 91301080/2 }
   tips:
     dairy: Thin syrups are usually made without milk, unlike fudge sauces. Check the label.
+fructose-glucose syrup:
+  id: 20076
+  also: [fructose syrup, isoglucose]
+  portion: 20 g, 1 tablespoon
+  wiki: High-fructose corn syrup
+  roles: syrup
+  is: plant
+  family: starch sugars
+  estimates:
+    fructose: 3 A syrup that names fructose first holds more fructose than glucose.
+    salicylate: 1 It is often made from corn, and patient lists put corn syrup at a moderate level or above for salicylate.
+  risks:
+    corn: Often made from corn starch.
+    wheat: Often made from wheat starch in Europe, and traces of wheat protein can remain.
+redcurrant jelly:
+  id: 20077
+  also: [redcurrant jam]
+  portion: 20 g, 1 tablespoon
+  wiki: Fruit preserves
+  roles: [jam, relish]
+  made: { sugar: 60, redcurrant: 40, pectin: 0.5, citric acid: 0.3 }
+  often: { glucose-fructose syrup: 20 }
+  rows: { ciqual: 31095 }
