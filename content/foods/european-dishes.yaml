@@ -195,6 +195,8 @@ braised red cabbage:
   made: { red cabbage: 72, apple: 14, onion: 7, vinegar: 3, sugar: 3, vegetable oil: 2 }
   often: { butter: 2, red wine: 4, lard: 2, cloves: 0.03 }
   rows: { bls: X537063 }
+  estimates:
+    fructans: 2 It is braised with onion, and a full helping of red cabbage adds fructans of its own.
 creamed spinach:
   id: 27022
   portion: 130 g, 1 serving

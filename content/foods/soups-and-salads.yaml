@@ -552,6 +552,8 @@ chicken salad:
   roles: main salad
   made: { chicken breast: 80, mayonnaise: 24, celery: 10 }
   often: { onion: 4, Dijon mustard: 1, grapes: 8, almonds: 3, sour cream: 5 }
+  estimates:
+    fructans: 1 Often made with a little onion, which is rich in fructans.
 coronation chicken:
   id: 26062
   portion: 120 g, 1 large scoop
