@@ -35,7 +35,7 @@ oat grains:
   galactans: 0 A usual portion of oats tests low in galactans.
   histamine: 0 Plain oats hold next to no histamine.
   salicylate: 0 Patient lists put plain oats in the lowest salicylate group.
-  oxalate: 0 Oats are among the whole grains lowest in oxalate.
+  oxalate: 1 Oats hold less oxalate than whole wheat, but some surveys find a moderate amount.
   nickel: 3 Oats take up more nickel than most other grains.
 
 rice grains:

@@ -34,7 +34,7 @@ wholemeal bread:
   wiki: Whole wheat bread
   roles: sliced bread
   made: { wholemeal flour: 62, water: 34, rapeseed oil: 1.5, yeast: 1.5, salt: 1 }
-  rows: { bls: B111000, frida: 672, fodmap: bread-wholemeal-wheat, nickel: bread-whole-wheat-pre-sliced, oxalate: bread-whole-wheat-2023 = 1 x 172688/1 }
+  rows: { bls: B111000, frida: 672, fodmap: [bread-wholemeal-wheat, bread-wholegrain-wheat], nickel: bread-whole-wheat-pre-sliced, oxalate: bread-whole-wheat-2023 = 1 x 172688/1 }
   risks:
     soy: Packaged loaves and rolls often hold a little soya flour.
   tips:
@@ -143,9 +143,12 @@ sourdough bread:
   wiki: Sourdough
   roles: sliced bread
   made: { wheat flour: 58, water: 27, sourdough starter: 14, salt: 1.2 }
+  estimates:
+    oxalate: 2 It brings about as much oxalate as ordinary white bread.
   overrule:
     fructans: 1 A long rise uses up much of the fructans, though quickly made shop loaves keep more.
     galactans: 0 The long rise breaks down most of the galactans in the flour.
+    nickel: 0 White flour holds little nickel, and the starter adds only a trace.
   tips:
     fodmap fructans: Look for just flour, water and salt on the label. Added yeast points to a short rise.
     gluten: Fermentation does not remove the gluten.
@@ -177,7 +180,7 @@ spelt sourdough:
 
 soda bread:
   id: 7015
-  also: [Irish soda bread, soda farl]
+  also: [Irish soda bread, soda farl, wheaten bread]
   portion: 60 g, 1 thick slice
   roles: sliced bread
   made: { wheat flour: 62, buttermilk: 45, bicarbonate of soda: 0.8, salt: 0.8 }
@@ -471,7 +474,7 @@ naan:
   roles: flatbread
   made: { wheat flour: 60, water: 20, yoghurt: 12, ghee: 4, sugar: 2, yeast: 1, salt: 1 }
   often: { egg: 4, milk: 6, nigella seeds: 0.2 }
-  rows: { cofid: 11-973 }
+  rows: { cofid: 11-973, fodmap: naan-bread }
   tips:
     dairy egg yeast: A plain roti is usually just flour and water. Ask for it without ghee.
 
@@ -538,7 +541,7 @@ flour tortilla:
   roles: [wrapper, flatbread]
   made: { wheat flour: 64, water: 27, vegetable oil: 7, salt: 1, baking powder: 1 }
   often: { lard: 5, vegetable shortening: 4 }
-  rows: { bls: B783012, nickel: tortilla-flour }
+  rows: { bls: B783012, nickel: tortilla-flour, oxalate: tortillas-flour-2023 = 2 x 175037/1 }
   tips:
     pork meat: Traditional ones are made with lard. Supermarket wraps mostly use vegetable fat.
 
@@ -660,6 +663,7 @@ rusk:
   made: { wheat flour: 98, salt: 1.5, baker's ammonia: 0.5 }
   tips:
     gluten wheat: This dry crumb is the usual filler in British sausages and burgers.
+    dairy egg yeast: Rusks for babies or for tea are different foods, and may hold milk, egg or yeast.
 
 zwieback:
   id: 7063
@@ -745,7 +749,9 @@ cracker:
   roles: [cracker, savoury snack]
   made: { wheat flour: 70, vegetable oil: 21, sugar: 6, salt: 1.5, baking powder: 1.5 }
   often: { soya lecithin: 0.3, glucose syrup: 2, skimmed milk powder: 1, egg: 1, yeast: 0.5, barley malt extract: 1 }
-  rows: { bls: D050000, nickel: crackers-butter-type }
+  rows: { bls: D050000, nickel: crackers-butter-type, oxalate: cracker-regular-refined-grain-2023 = 1 x 174982/1 }
+  risks:
+    sesame: Many savoury crackers hold sesame or share a baking line with it.
 
 wholewheat cracker:
   id: 7072
@@ -800,7 +806,7 @@ rice cake:
   wiki: Puffed rice cake
   roles: [cracker, savoury snack]
   made: { brown rice flour: 99, salt: 0.5 }
-  rows: { bls: C532700 }
+  rows: { bls: C532700, oxalate: rice-cake-2008 = 1 x 170250/1 }
   tips:
     fodmap fructans: Choose plain ones. Savoury flavours often have onion or garlic powder.
     sesame: A few plain-looking brands add sesame.
@@ -825,3 +831,19 @@ matzo:
   made: { wheat flour: 98, water: 2 }
   tips:
     yeast: Plain matzo is only flour and water.
+
+oat bread:
+  id: 7079
+  also: [oatmeal bread]
+  portion: 70 g, 2 slices
+  wiki: Bread
+  roles: sliced bread
+  made: { wheat flour: 50, water: 32, oats: 14, rapeseed oil: 1.5, yeast: 1.5, salt: 1 }
+  often: { milk: 8, honey: 1.5 }
+  rows: { bls: B231000 }
+  estimates:
+    oxalate: 2 It is mostly wheat, and brings about as much oxalate as white bread.
+  risks:
+    soy: Packaged loaves and rolls often hold a little soya flour.
+  tips:
+    gluten wheat: Despite the name, most oat bread is mainly wheat flour.

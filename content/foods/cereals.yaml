@@ -5,6 +5,8 @@ porridge:
   roles: porridge
   made: { semi-skimmed milk: 88, oats: 15 }
   rows: { bls: X9A2100 }
+  estimates:
+    nickel: 3 It holds as many oats as porridge made with water, which measures very high in nickel.
   tips:
     lactose fodmap: The lactose is all in the milk. Make it with water or lactose-free milk.
 
@@ -15,7 +17,7 @@ porridge with water:
   wiki: Porridge
   roles: porridge
   made: { water: 85, oats: 15 }
-  rows: { bls: X9A2120, nickel: oatmeal-plain-quick-cooked, oxalate: oatmeal-porridge-1962 }
+  rows: { bls: X9A2120, nickel: oatmeal-plain-quick-cooked }
   tips:
     gluten wheat: Use oats labelled gluten-free.
 
@@ -27,6 +29,8 @@ instant porridge:
   roles: porridge
   made: { oats: 68, sugar: 16, skimmed milk powder: 16 }
   often: { soya lecithin: 0.3 }
+  estimates:
+    nickel: 3 It holds as many oats as porridge made with water, which measures very high in nickel.
   tips:
     lactose dairy: Pots that need only water hold milk powder. Plain sachets are usually just oats.
 
@@ -37,6 +41,8 @@ semolina porridge:
   roles: porridge
   made: { milk: 88, semolina: 10, sugar: 4 }
   rows: { bls: X951113 }
+  estimates:
+    oxalate: 2 A bowl of wheat porridge measures high in oxalate.
 
 overnight oats:
   id: 9005
@@ -72,7 +78,7 @@ granola:
   roles: cold cereal
   made: { oats: 66, sugar: 17, rapeseed oil: 12, sunflower seeds: 4 }
   often: { honey: 5, almonds: 6, raisins: 8, wheat flour: 5, desiccated coconut: 2, soya lecithin: 0.3, glucose syrup: 4 }
-  rows: { bls: C514200, nickel: cereal-granola }
+  rows: { bls: C514200, nickel: cereal-granola, oxalate: 100-natural-granola-oats-wheat-honey-2023 = 1.33 x 173892/1 }
   risks:
     peanuts sesame: Granola often holds peanuts or sesame, or is made beside them.
     dairy: Some kinds add milk powder, butter or chocolate.
@@ -85,7 +91,7 @@ cornflakes:
   wiki: Corn flakes
   roles: [cold cereal, coating]
   made: { cornmeal: 90, sugar: 7, barley malt extract: 1.8, salt: 1.1 }
-  rows: { bls: C515000, frida: 395, fodmap: corn-flakes, nickel: cereal-corn-flakes, oxalate: cornflakes-1962 }
+  rows: { bls: C515000, frida: 395, fodmap: corn-flakes, nickel: cereal-corn-flakes, oxalate: corn-flakes-2023 = 1.5 x 57134000/1 }
   estimates:
     salicylate: 2 Patient lists put maize cereals high in salicylate.
   overrule:
@@ -100,7 +106,7 @@ frosted flakes:
   wiki: Frosted Flakes
   roles: cold cereal
   made: { cornflakes: 68, sugar: 32 }
-  rows: { bls: C515600, frida: 436 }
+  rows: { bls: C515600, frida: 436, oxalate: frosted-flakes-2023 = 1.33 x 172990/1 }
 
 honey nut cornflakes:
   id: 9011
@@ -117,7 +123,7 @@ honey nut cornflakes:
 
 crisped rice cereal:
   id: 9012
-  also: [Rice Krispies, Rice Bubbles, rice pops, crisped rice, rice crispies]
+  also: [Rice Krispies, Rice Bubbles, rice pops, crisped rice, rice crispies, puffed rice cereal]
   portion: 30 g, 1 cup
   wiki: Rice Krispies
   roles: cold cereal
@@ -138,11 +144,11 @@ chocolate rice cereal:
 
 puffed rice:
   id: 9014
-  also: [murmura, puffed rice cereal]
+  also: [murmura]
   portion: 15 g, 1 cup
   roles: cold cereal
   made: { rice flour: 100 }
-  rows: { bls: C532000 }
+  rows: { bls: C532000, oxalate: puffed-rice-2023 = 1 x 173912/1 }
   tips:
     gluten: Plain puffed rice is only rice. Crisped rice cereals add barley malt.
 
@@ -152,7 +158,7 @@ puffed wheat:
   wiki: Puffed grain
   roles: cold cereal
   made: { wheat: 100 }
-  rows: { bls: C531000 }
+  rows: { bls: C531000, oxalate: puffed-wheat-2023 = 1 x 173913/1 }
   estimates:
     fructans: 2 Whole wheat cereals test high for fructans by the bowl.
 
@@ -182,7 +188,7 @@ wheat biscuit cereal:
   wiki: Weetabix
   roles: cold cereal
   made: { wheat: 95, barley malt extract: 2, sugar: 2.5, salt: 0.3 }
-  rows: { cofid: 11-773 }
+  rows: { cofid: 11-773, oxalate: wheetabix-whole-wheat-2008 = 1 x 169040/1 }
 
 shredded wheat:
   id: 9019
@@ -282,7 +288,7 @@ oat hoops:
   wiki: Cheerios
   roles: cold cereal
   made: { oat flour: 90, sugar: 4, cornflour: 5, salt: 1 }
-  rows: { nickel: cereal-oat-ring }
+  rows: { nickel: cereal-oat-ring, oxalate: cheerios-2023 = 1.5 x 173884/1 }
 
 honey hoops:
   id: 9029
@@ -325,7 +331,7 @@ cinnamon cereal:
   roles: cold cereal
   made: { wholemeal flour: 42, sugar: 25, rice flour: 22, sunflower oil: 8, maltodextrin: 2, cinnamon: 0.5, salt: 1 }
   often: { soya lecithin: 0.3 }
-  rows: { bls: C534100 }
+  rows: { bls: C534100, oxalate: cinnamon-toast-crunch-2023 = 1 x 57125000/1 }
   estimates:
     fructans: 1 It is made partly from wheat, and a bowl can pass the limit for fructans.
 
@@ -349,3 +355,24 @@ wheat and barley nuggets:
   roles: cold cereal
   made: { wholemeal flour: 75, barley malt: 23, salt: 1.2, yeast: 0.8 }
   rows: { oxalate: grape-nuts-2023 = 1 x 171647/1 }
+
+breakfast cereal:
+  id: 9035
+  also: [cold cereal, boxed cereal]
+  portion: 35 g, 1 bowl
+  roles: cold cereal
+  made: { wheat: 45, cornmeal: 20, rice flour: 15, sugar: 17, barley malt extract: 1.8, salt: 0.8 }
+  often: { oats: 15, skimmed milk powder: 1, soya lecithin: 0.3, honey: 1.5 }
+  risks:
+    treeNuts peanuts: Many cereals hold nuts or are made beside them.
+  tips:
+    gluten wheat corn: This entry is a typical mixed-grain cereal. Kinds differ, so look up the one you eat.
+
+puffed amaranth:
+  id: 9036
+  also: [popped amaranth]
+  portion: 20 g, 1 cup
+  wiki: Amaranth grain
+  roles: cold cereal
+  made: { amaranth flour: 100 }
+  rows: { bls: C530100 }

@@ -490,3 +490,21 @@ truffle oil:
   roles: dressing oil
   made: { olive oil: 100 }
   often: { truffle: 0.2 }
+
+cooking spray:
+  id: 17044
+  also: [oil spray, non-stick spray]
+  portion: 1 g, 4 sprays
+  roles: cooking oil
+  made: { vegetable oil: 98 }
+  often: { soya lecithin: 1.5 }
+  tips:
+    gluten wheat: Sprays sold for cake tins can hold wheat flour, so read the label.
+
+bacon fat:
+  id: 17045
+  also: [bacon grease, bacon dripping]
+  portion: 13 g, 1 tablespoon
+  wiki: Bacon
+  roles: hard fat
+  made: { lard: 98, bacon: 1.5, salt: 0.5 }

@@ -8,6 +8,8 @@ oat milk:
   estimates:
     fructans galactans: 1 A splash tests low, but a full glass can pass the limit for fructans and galactans.
     fodmap: 2 A splash tests low, but a full glass has tested high for fructans and galactans together.
+  overrule:
+    oxalate: 0 It is mostly water and the bran is strained out, so little oxalate is left.
   tips:
     fodmap fructans galactans: A splash in tea or coffee is usually fine. For a glassful, try rice or almond milk.
     gluten wheat: Most is made from ordinary oats, so look for a gluten-free label.
@@ -23,6 +25,8 @@ gluten-free oat milk:
   estimates:
     fructans galactans: 1 A splash tests low, but a full glass can pass the limit for fructans and galactans.
     fodmap: 2 A splash tests low, but a full glass has tested high for fructans and galactans together.
+  overrule:
+    oxalate: 0 It is mostly water and the bran is strained out, so little oxalate is left.
 
 soya milk:
   id: 12003
@@ -69,10 +73,11 @@ rice milk:
   portion: 250 g, 1 glass
   roles: milk
   made: { water: 87, rice flour: 12, sunflower oil: 1, salt: 0.1 }
-  rows: { bls: C650000, frida: [1691, 1700] }
+  rows: { bls: C650000, frida: [1691, 1700], oxalate: rice-dream-2008 = 1 x 11360000/1 }
   estimates:
     fructans: 1 A small glass tests low, but a large one can just pass the limit for fructans.
-    oxalate: 1 Brands made from brown rice bring some oxalate by the glass.
+  tips:
+    oxalate: Brands made from white rice should hold less than those from brown.
 
 coconut drink:
   id: 12007
@@ -108,6 +113,8 @@ hazelnut milk:
   wiki: Plant milk
   roles: milk
   made: { water: 94, sugar: 3, hazelnuts: 2.8, salt: 0.1 }
+  overrule:
+    oxalate: 2 A glass holds only a few hazelnuts, so it brings less oxalate than a handful.
 
 macadamia milk:
   id: 12010
@@ -116,6 +123,8 @@ macadamia milk:
   wiki: Plant milk
   roles: milk
   made: { water: 97, macadamia nuts: 2.5, salt: 0.1 }
+  overrule:
+    oxalate nickel: 1 A glass holds only a few nuts, so it brings far less oxalate and nickel than a handful.
 
 hemp milk:
   id: 12011
@@ -171,6 +180,8 @@ soya yoghurt:
   made: { soya milk: 97, sugar: 2.5 }
   traits: [cultured]
   rows: { bls: H844000 }
+  estimates:
+    oxalate: 1 Part of the oxalate in soya beans passes into the yoghurt, and brands differ.
   overrule:
     galactans: 2 The cultures use up part of the galactans, and brands differ in how much is left.
 
@@ -235,6 +246,8 @@ oat cream:
   wiki: Plant cream
   roles: cream
   made: { water: 78, rapeseed oil: 12, oats: 9, xanthan gum: 0.1, salt: 0.1 }
+  overrule:
+    oxalate: 0 A portion holds too few oats to bring much oxalate.
 
 vegan whipping cream:
   id: 12023
@@ -244,6 +257,8 @@ vegan whipping cream:
   roles: cream
   made: { water: 66, palm oil: 18, rapeseed oil: 12, sugar: 2.5, guar gum: 0.2 }
   often: { coconut oil: 15, oats: 1.5 }
+  overrule:
+    oxalate: 0 A portion holds too few oats to bring much oxalate.
   risks:
     soy: Many brands are based on soya or add soya protein.
 
@@ -255,6 +270,8 @@ vegan sour cream:
   roles: soured cream
   made: { water: 76, coconut oil: 16, tapioca starch: 5, salt: 0.4, citric acid: 0.3 }
   often: { oats: 5, potato starch: 3, cornflour: 2 }
+  overrule:
+    oxalate: 0 A portion holds too few oats to bring much oxalate.
   risks:
     treeNuts: Many kinds are made from cashews or almonds.
     soy: Many brands are based on soya or add soya protein.
@@ -396,6 +413,8 @@ oat ice cream:
   wiki: Ice cream
   roles: frozen dessert
   made: { water: 58, sugar: 16, oats: 8, glucose syrup: 7, coconut oil: 6, rapeseed oil: 5, guar gum: 0.2 }
+  overrule:
+    oxalate: 0 A portion holds too few oats to bring much oxalate.
 
 lactose-free ice cream:
   id: 12037
@@ -455,6 +474,7 @@ mycoprotein:
     oxalate: 0 It is grown on sugar in tanks, with no leaves, bran or beans to bring oxalate.
   tips:
     yeast: It is a mould, not a yeast, but people allergic to moulds can react to it.
+    egg: Most foods made from it are bound with egg white unless they are marked vegan.
 
 Quorn:
   id: 12042
@@ -522,7 +542,7 @@ bean burger:
 
 vegetable burger:
   id: 12048
-  also: [vegetable patty]
+  also: [vegetable patty, veggie burger]
   portion: 110 g, 1 patty
   wiki: Veggie burger
   roles: burger patty
@@ -556,7 +576,7 @@ vegetarian sausage:
 
 vegan mince:
   id: 12051
-  also: [plant-based mince, meat-free mince, veggie mince, meatless crumbles]
+  also: [plant-based mince, meat-free mince, veggie mince, meatless crumbles, soya mince]
   portion: 100 g, 1 cup
   wiki: Meat alternative
   roles: [mince, plant protein]
@@ -726,6 +746,7 @@ gluten-free seeded bread:
   rows: { bls: B8A9000 }
   estimates:
     fructans: 1 One slice tests low, but added fibres and flours can take two past the limit for fructans.
+    oxalate: 1 The seeds and wholegrain flours bring some oxalate, above all when chia, poppy or buckwheat is used.
   risks:
     sesame: Sesame is often part of the seed mix.
 
@@ -827,7 +848,7 @@ gluten-free cornflakes:
   wiki: Corn flakes
   roles: [cold cereal, coating]
   made: { cornmeal: 94, sugar: 5, salt: 1 }
-  rows: { bls: C515400, nickel: cereal-corn-flakes, oxalate: cornflakes-1962 }
+  rows: { bls: C515400, nickel: cereal-corn-flakes, oxalate: corn-flakes-2023 = 1.5 x 57134000/1 }
   estimates:
     salicylate: 2 Patient lists put maize cereals high in salicylate.
   overrule:
@@ -840,7 +861,7 @@ gluten-free muesli:
   roles: cold cereal
   made: { gluten-free oats: 45, rice flakes: 18, raisins: 19, gluten-free cornflakes: 10, sunflower seeds: 6 }
   often: { almonds: 4, dried apricot: 4 }
-  rows: { bls: C512700, fodmap: muesli-gluten-free }
+  rows: { bls: C512700, fodmap: [muesli-gluten-free, muesli-wheat-free] }
   risks:
     soy: Soya flakes are common in gluten-free muesli.
 

@@ -113,7 +113,7 @@ rice bran:
 
 oats:
   id: 6011
-  also: [rolled oats, porridge oats, oatmeal, oat flakes, jumbo oats, steel-cut oats, pinhead oatmeal, oat groats, quick oats, wholegrain oats]
+  also: [rolled oats, porridge oats, oatmeal, oat flakes, jumbo oats, steel-cut oats, pinhead oatmeal, oat groats, quick oats, wholegrain oats, pure oats, old-fashioned oats]
   portion: 40 g, half a cup, dry
   wiki: Oat
   roles: porridge
@@ -129,7 +129,7 @@ oats:
 
 gluten-free oats:
   id: 6012
-  also: [pure oats, gluten-free oatmeal, gluten-free rolled oats, gluten-free oat flakes, gluten-free oat flour]
+  also: [gluten-free oatmeal, gluten-free rolled oats, gluten-free oat flakes, gluten-free oat flour]
   portion: 40 g, half a cup, dry
   wiki: Oat
   roles: porridge
@@ -149,6 +149,7 @@ oat bran:
   rows: { bls: C138000, fodmap: oat-bran, oxalate: oat-bran-raw-2023 = 0.5 x 168872/1 }
   estimates:
     nickel: 2 Oats are rich in nickel, so even a few spoonfuls of the bran bring a good deal.
+    oxalate: 1 Surveys disagree, finding from no oxalate in oat bran to a moderate amount.
   risks:
     gluten wheat: Ordinary oats often pick up wheat, barley or rye in the field and the mill.
   tips:
@@ -163,6 +164,8 @@ oat flour:
   is: plant
   family: oat grains
   rows: { bls: C233000, frida: 59, fodmap: oats-dry, oxalate: oat-flour-2008 = 1 x 169741/1 }
+  estimates:
+    oxalate: 1 Oats hold less oxalate than whole wheat, but some surveys find a moderate amount.
   risks:
     gluten wheat: Ordinary oats often pick up wheat, barley or rye in the field and the mill.
 
@@ -186,7 +189,7 @@ wholemeal flour:
   roles: baking flour
   is: wheat
   family: whole wheat grains
-  rows: { bls: C211000, frida: 61, fructans: wheat, oxalate: wheat-flour-whole-grain-2008 = 1 x 168893/1 }
+  rows: { bls: C211000, frida: [61, 189], fructans: wheat, oxalate: wheat-whole-grain-triticum-aestivum-2006 }
   tips:
     oxalate: The bran holds most of the oxalate, so white flour has less.
 
@@ -209,9 +212,10 @@ wheat bran:
   roles: bran and fibre
   is: wheat
   family: whole wheat grains
-  rows: { bls: C217000, frida: 617, fodmap: wheat-bran, oxalate: wheat-bran-crude-2023 = 0.0625 x 169722/1 }
+  rows: { bls: C217000, frida: 617, fodmap: wheat-bran, oxalate: wheat-bran-2006 }
   estimates:
     fructans: 2 The bran is the part of wheat richest in fructans.
+    nickel: 1 Wheat keeps much of its nickel in the bran, so even a few spoonfuls bring some.
   tips:
     fructans fodmap: Oat bran, rice bran and psyllium husk add fibre with fewer fructans.
 
@@ -223,6 +227,7 @@ wheatgerm:
   roles: bran and fibre
   is: wheat
   family: whole wheat grains
+  traits: [otherAmines]
   rows: { bls: C114000, frida: 1084, oxalate: wheat-germ-toasted-plain-2023 = 0.0625 x 173896/2 }
   estimates:
     fructans: 1 The germ is rich in fructans, though a portion is small.
@@ -371,6 +376,7 @@ rye:
   rows: { bls: C121000, frida: 143, fructans: rye }
   estimates:
     fructans: 3 Rye is the grain richest in fructans, and tests high even in small portions.
+    nickel: 1 Surveys disagree, and some find a moderate amount of nickel in whole rye.
 
 rye flour:
   id: 6034
@@ -383,6 +389,7 @@ rye flour:
   rows: { bls: C221000, frida: 60, fructans: rye }
   estimates:
     fructans: 3 Rye is the grain richest in fructans, and tests high even in small portions.
+    nickel: 1 Surveys disagree, and some find a moderate amount of nickel in whole rye.
   tips:
     wheat: Rye is not wheat, but most rye breads and bread mixes blend the two.
 
@@ -395,7 +402,7 @@ barley:
   family: rye and barley grains
   rows: { bls: C141000, frida: 176, fructans: barley, oxalate: barley-whole-grain-raw-2014 }
   estimates:
-    oxalate: 1 Surveys disagree, and some find a moderate amount of oxalate in whole barley.
+    oxalate: 2 Surveys disagree, and some find a good deal of oxalate in whole barley and its flour.
 
 pearl barley:
   id: 6036
@@ -404,9 +411,10 @@ pearl barley:
   roles: cooked grain
   is: barley
   family: rye and barley grains
-  rows: { bls: C148032, oxalate: barley-cooked-pearled-2023 = 1 x 170285/1 }
+  rows: { bls: C148032 }
   estimates:
     galactans: 2 A full portion of pearl barley tests high in galactans as well as fructans.
+    oxalate: 1 Pearling takes off most of the bran, but some oxalate stays.
   tips:
     gluten: Look for it in broths, stews and dried soup mixes. Brown rice gives a similar chew.
 
@@ -419,7 +427,8 @@ barley flour:
   family: rye and barley grains
   rows: { bls: C243000, frida: 1294, fructans: barley }
   estimates:
-    oxalate: 1 Surveys disagree, and some find a moderate amount of oxalate in whole barley.
+    oxalate: 2 Surveys disagree, and some find a good deal of oxalate in whole barley and its flour.
+    nickel: 1 Barley holds some nickel, above all when the whole grain is milled.
 
 barley malt:
   id: 6038
@@ -446,6 +455,8 @@ quinoa:
   is: plant
   family: pseudocereal grains
   rows: { bls: C118032, nickel: quinoa-cooked, oxalate: quinoa-cooked-2023 = 1 x 168917/1 }
+  estimates:
+    nickel: 2 Dry quinoa measures high in nickel, and a cupful can keep a good deal.
   tips:
     oxalate: Quinoa is a relative of spinach. Boiling it in plenty of water and draining removes only part of the oxalate.
 
@@ -466,7 +477,7 @@ buckwheat:
   roles: [cooked grain, porridge]
   is: plant
   family: pseudocereal grains
-  rows: { bls: C320032, oxalate: buckwheat-groats-2008 = 1 x 170686/1 }
+  rows: { bls: C320032, oxalate: buckwheat-groats-roasted-2023 = 1 x 170686/1 }
   estimates:
     nickel: 3 Buckwheat groats are among the grains richest in nickel.
     histamine: 1 Buckwheat holds little histamine, but some advice lists report reactions to it.
@@ -484,6 +495,7 @@ buckwheat flour:
   rows: { bls: C424000, frida: 1198 }
   estimates:
     histamine: 1 Buckwheat holds little histamine, but some advice lists report reactions to it.
+    nickel: 3 Buckwheat is among the grains richest in nickel, and wholegrain flour keeps it.
   tips:
     gluten wheat: Choose flour labelled gluten-free, as mills often handle wheat too. Buckwheat noodles and pancakes often add wheat flour.
 
@@ -531,7 +543,7 @@ millet flour:
   roles: [baking flour, porridge]
   is: plant
   family: millets and sorghum
-  rows: { bls: C433000, frida: 331 }
+  rows: { bls: C433000, frida: 331, oxalate: pear-millet-whole-grain-raw-2014 }
 
 sorghum:
   id: 6047
@@ -560,6 +572,8 @@ teff flour:
   is: plant
   family: millets and sorghum
   rows: { usda: 169747 }
+  estimates:
+    oxalate: 3 Teff is always milled whole, and its tiny grains are rich in oxalate.
   tips:
     gluten wheat: Teff has no gluten, but restaurants often mix it with wheat or barley for injera.
 
@@ -584,7 +598,7 @@ polenta:
 
 cornmeal:
   id: 6052
-  also: [maize meal, mealie meal, dry polenta, maize semolina, dried corn]
+  also: [maize meal, mealie meal, dry polenta, maize semolina, dried corn, maize, whole maize, milled corn]
   portion: 40 g, 4 tablespoons
   roles: [baking flour, coating]
   is: corn
@@ -604,6 +618,8 @@ maize flour:
   rows: { bls: C443000, frida: 1297, oxalate: corn-flour-2008 = 1 x 170290/1 }
   estimates:
     oxalate: 1 Surveys find little oxalate in maize flour but much more in coarser meal from the same grain.
+  tips:
+    gluten wheat: This is what Americans call corn flour. It can share a mill with wheat, so look for a gluten-free label.
 
 masa harina:
   id: 6054
@@ -618,7 +634,7 @@ masa harina:
 
 corn grits:
   id: 6055
-  also: [hominy grits, maize grits]
+  also: [hominy grits, maize grits, grits]
   portion: 250 g, 1 cup, cooked
   wiki: Grits
   roles: [porridge, starchy mash]
@@ -633,6 +649,8 @@ hominy:
   roles: cooked grain
   is: corn
   family: milled maize
+  risks:
+    sulfites: Canned hominy often has sulfites added to keep it white.
 
 cornflour:
   id: 6057
@@ -918,3 +936,25 @@ mixed grains:
   wiki: Whole grain
   roles: cooked grain
   made: { bulgur: 30, brown rice: 25, pearl barley: 20, quinoa: 15, spelt: 8, sunflower oil: 2 }
+
+starch:
+  id: 6082
+  also: [food starch, vegetable starch, edible starch]
+  portion: 8 g, 1 tablespoon
+  roles: thickener
+  is: plant
+  family: pure cooking starches
+  risks:
+    corn: Starch with no plant named is most often from maize.
+    nightshades: Starch with no plant named is often from potato.
+    gluten wheat: Starch is often made from wheat, above all in Europe and Australia.
+  tips:
+    gluten wheat: British, EU, American and Australian labels must name wheat when the starch comes from it. With unpackaged food, ask.
+
+pea starch:
+  id: 6083
+  portion: 10 g, 1 tablespoon
+  wiki: Starch
+  roles: thickener
+  is: plant
+  family: pure cooking starches

@@ -21,7 +21,7 @@ ground almonds:
   is: tree nut
   family: almond kernels
   traits: [liberator]
-  rows: { bls: H210400, frida: 35, nickel: almonds-shelled, oxalate: almonds-2008 = 1 oz, salicylate: almonds }
+  rows: { bls: H210400, frida: 35, nickel: almonds-shelled, oxalate: almonds-2008 = 1 oz, salicylate: almonds, fodmap: almonds }
   tips:
     treeNuts: Many gluten-free and flourless cakes are built on ground almonds, and they thicken kormas too.
     peanuts: Takeaways have been found using ground peanuts in place of almonds, so ask.
@@ -33,7 +33,7 @@ almond butter:
   is: tree nut
   family: almond kernels
   traits: [liberator]
-  rows: { bls: H212800, oxalate: almond-butter-salted-2023 = 1 x 168603/1 }
+  rows: { bls: H212800, oxalate: almond-butter-salted-2023 = 1 x 168603/1, fodmap: almonds, frida: 35, nickel: almonds-shelled }
 
 walnuts:
   id: 5004
@@ -113,7 +113,7 @@ cashew butter:
   is: tree nut
   family: cashews and pistachios
   traits: [liberator]
-  rows: { bls: F960800 }
+  rows: { bls: F960800, fodmap: cashew, nickel: cashews-salted }
 
 pistachios:
   id: 5010
@@ -193,6 +193,8 @@ peanuts:
   family: peanut kernels
   traits: [liberator]
   rows: { bls: H110600, frida: 864, fodmap: peanuts, nickel: peanuts-dry-roasted-salted, oxalate: peanuts-all-types-dry-roasted-without-salt-2023 = 1 oz, salicylate: peanuts }
+  estimates:
+    nickel: 2 The nickel in peanuts varies widely with where they grow, and many surveys find it high.
   tips:
     treeNuts: Peanuts are legumes, but they are often packed on the same lines as tree nuts. Read the warning on the pack.
     salicylate: Much of the salicylate is in the red skin, so choose skinned peanuts.
@@ -209,6 +211,7 @@ peanut butter:
   rows: { bls: H880200, frida: 1162, nickel: peanut-butter-creamy, oxalate: peanut-butter-salted-smooth-2023 = 0.5 x 174266/1 }
   estimates:
     salicylate: 1 It is made from skinned peanuts, and patient lists put it in the moderate group for salicylate.
+    nickel: 2 The nickel in peanuts varies widely with where they grow, and many surveys find it high.
   tips:
     peanuts: Sunflower seed butter is the closest stand-in. Check that it is made away from peanuts.
     fodmap: Choose a jar without honey, inulin or xylitol.
@@ -293,6 +296,8 @@ pumpkin seeds:
   is: plant
   family: small oil seeds
   rows: { bls: H310100, frida: 1507, oxalate: pumpkin-and-squash-seed-kernels-dried-2023 = 0.25 x 170556/1 }
+  estimates:
+    nickel: 2 Surveys vary, and many find a good deal of nickel in pumpkin seeds.
   tips:
     treeNuts: Toasted, they stand in for nuts in pesto and salads. Check that they are packed away from nuts.
 
@@ -317,6 +322,7 @@ sesame seeds:
   estimates:
     oxalate: 3 Sesame is very rich in oxalate, above all with its hull on.
     histamine: 1 Sesame holds little histamine, but some advice lists report reactions to it.
+    nickel: 1 Sesame is rich in nickel, so even a spoonful brings some.
   tips:
     sesame: The seeds cling to trays and tongs, so even plain bread from an open counter can carry them.
     oxalate: Hulled white seeds have much less than brown or black ones.
@@ -464,9 +470,11 @@ coconut milk:
   is: plant
   family: coconut flesh
   rows: { bls: H154000, fodmap: coconut-milk }
+  risks:
+    sulfites: Some widely sold cans add metabisulfite to keep the milk white.
   tips:
     sorbitol fodmap: A bowl of coconut curry or soup can hold enough to pass the limit. Check the can for added inulin.
-    sulfites: Some cans add metabisulfite to keep the milk white, so read the label.
+    sulfites: Look for a can that lists only coconut and water.
 
 coconut cream:
   id: 5036
@@ -478,8 +486,10 @@ coconut cream:
   family: coconut flesh
   estimates:
     sorbitol: 0 A few spoonfuls of coconut cream test low in sorbitol.
+  risks:
+    sulfites: Some widely sold cans add metabisulfite to keep the cream white.
   tips:
-    sulfites: Some cans add metabisulfite to keep the cream white, so read the label.
+    sulfites: Look for a can that lists only coconut and water.
 
 creamed coconut:
   id: 5037
@@ -488,7 +498,7 @@ creamed coconut:
   roles: [cream, nut butter]
   is: plant
   family: coconut flesh
-  rows: { bls: H150400, frida: 704 }
+  rows: { bls: H150400, frida: 704, fodmap: dried-shredded-coconut }
 
 mixed nuts:
   id: 5038
@@ -514,7 +524,7 @@ mixed seeds:
 
 mixed nut butter:
   id: 5040
-  also: [ABC butter]
+  also: [ABC butter, nut butter]
   portion: 32 g, 2 tablespoons
   wiki: Nut butter
   roles: nut butter

@@ -1,6 +1,6 @@
 pasta:
   id: 8001
-  also: [white pasta, dried pasta, wheat pasta, durum wheat pasta, spaghetti, penne, fusilli, macaroni, rigatoni, farfalle, linguine, conchiglie, pasta shells, orzo, bucatini, orecchiette, rotini, ziti, angel hair, ditalini, risoni]
+  also: [white pasta, dried pasta, wheat pasta, durum wheat pasta, spaghetti, penne, fusilli, macaroni, rigatoni, farfalle, linguine, conchiglie, pasta shells, orzo, bucatini, orecchiette, rotini, ziti, angel hair, ditalini, risoni, vermicelli]
   portion: 180 g, 1 plateful, cooked
   roles: [pasta, noodles]
   is: wheat
@@ -19,6 +19,8 @@ wholewheat pasta:
   is: wheat
   family: whole wheat grains
   rows: { bls: E500032, nickel: pasta-whole-wheat-cooked, oxalate: spaghetti-cooked-whole-wheat-2023 = 1 x 168910/1 }
+  estimates:
+    nickel: 1 Whole wheat holds some nickel, and surveys differ on how much stays after boiling.
   tips:
     oxalate: The oxalate is mostly in the bran, so white pasta has less.
 
@@ -145,6 +147,8 @@ rice pasta:
   wiki: Pasta
   roles: pasta
   made: { brown rice flour: 38, water: 62 }
+  overrule:
+    oxalate: 2 Boiling draws out some oxalate, leaving about as much as in a portion of brown rice.
 
 corn pasta:
   id: 8016
@@ -263,12 +267,12 @@ instant noodles:
 
 rice noodles:
   id: 8026
-  also: [rice vermicelli, rice sticks, flat rice noodles, ho fun, bee hoon, pho noodles, bánh phở]
+  also: [rice vermicelli, rice sticks, flat rice noodles, bee hoon, pho noodles, bánh phở]
   portion: 175 g, 1 cup, cooked
   roles: [noodles, pasta]
   is: plant
   family: rice grains
-  rows: { cofid: 11-725, fodmap: rice-noodles, nickel: pasta-rice-noodles-cooked }
+  rows: { bls: C559032, cofid: 11-725, fodmap: rice-noodles, nickel: pasta-rice-noodles-cooked }
   estimates:
     oxalate: 0 They are made from polished rice, which holds very little oxalate.
   tips:
@@ -290,6 +294,7 @@ glass noodles:
   roles: noodles
   made: { mung bean starch: 23, water: 77 }
   often: { potato starch: 5 }
+  rows: { bls: H030432 }
   tips:
     galactans: They are made from the bean's starch alone, so the galactans are left behind.
 
@@ -340,3 +345,24 @@ Korean rice cakes:
   made: { rice flour: 60, water: 39, salt: 0.7 }
   risks:
     gluten wheat: Cheaper kinds are often made partly or wholly from wheat flour.
+
+fresh rice noodles:
+  id: 8033
+  also: [ho fun, hor fun, shahe fen, chow fun noodles]
+  portion: 175 g, 1 cup, cooked
+  wiki: Shahe fen
+  roles: noodles
+  made: { rice noodles: 95, tapioca starch: 3, vegetable oil: 2 }
+  often: { wheat starch: 5, cornflour: 3 }
+  tips:
+    gluten wheat: Dried rice noodles are usually just rice and water.
+
+Spätzle:
+  id: 8034
+  also: [spaetzle, Knöpfle, nokedli]
+  portion: 180 g, 1 plateful, cooked
+  roles: pasta
+  made: { wheat flour: 38, egg: 20, water: 41, salt: 0.6 }
+  often: { milk: 10, butter: 3 }
+  estimates:
+    oxalate: 2 A full portion brings about as much oxalate as plain wheat pasta.

@@ -1,6 +1,6 @@
 chickpeas:
   id: 4001
-  also: [garbanzo beans, garbanzos, boiled chickpeas, dried chickpeas, kabuli chana, kala chana, Bengal gram]
+  also: [garbanzo beans, garbanzos, boiled chickpeas, dried chickpeas, kabuli chana, kala chana, Bengal gram, chana]
   portion: 120 g, 4 heaped tablespoons, cooked
   wiki: Chickpea
   roles: beans and lentils
@@ -25,6 +25,8 @@ canned chickpeas:
   estimates:
     galactans: 1 Canned chickpeas test low in galactans at a few spoonfuls, and higher at a full portion.
     oxalate: 2 A full portion of chickpeas brings a fair amount of oxalate, though less than most beans.
+  risks:
+    sulfites: Chickpeas in jars, and some in cans, have sulfites added to keep their colour.
   tips:
     galactans fodmap: Galactans seep into the liquid, so drain and rinse well.
 
@@ -37,6 +39,8 @@ lentils:
   is: plant
   family: lentils and dried peas
   rows: { bls: H730132, fodmap: lentils-green-boiled, nickel: lentils-dry-cooked, oxalate: lentils-boiled-unsalted-2023 = 0.5 x 172421/1 }
+  estimates:
+    oxalate: 1 Lentils hold less oxalate than most beans, but some surveys find a moderate amount in a full portion.
   tips:
     galactans fodmap: Boil them in plenty of water and pour it away, or use rinsed canned lentils.
     gluten wheat: Stray grains of wheat or barley turn up in dried lentils. Pick them over and rinse before cooking.
@@ -50,6 +54,8 @@ red lentils:
   is: plant
   family: lentils and dried peas
   rows: { bls: H730032, fodmap: lentils-red-boiled, nickel: lentils-dry-cooked, oxalate: lentils-boiled-unsalted-2023 = 0.5 x 172421/1 }
+  estimates:
+    oxalate: 1 Lentils hold less oxalate than most beans, but some surveys find a moderate amount in a full portion.
   tips:
     galactans fodmap: In soup and dal the cooking water is eaten too, so more of the galactans stay in the dish.
 
@@ -65,7 +71,7 @@ canned lentils:
   rows: { bls: H730902, frida: 1807, fodmap: lentils-canned }
   estimates:
     galactans: 1 Canned lentils test low in galactans at a few spoonfuls, and higher at a full portion.
-    oxalate: 0 Cooked lentils are among the pulses lowest in oxalate.
+    oxalate: 1 Lentils hold less oxalate than most beans, but some surveys find a moderate amount in a full portion.
   tips:
     galactans fodmap: Drained and rinsed, they are among the gentlest pulses to start with.
 
@@ -199,6 +205,8 @@ black beans:
   is: plant
   family: boiled dried beans
   rows: { oxalate: beans-black-boiled-unsalted-2023 = 0.5 x 173735/1 }
+  estimates:
+    oxalate: 3 Surveys disagree, and some find black beans among the pulses richest in oxalate.
   tips:
     soy: The salted black beans of Chinese cooking are a different food, made from soya beans.
 
@@ -212,7 +220,7 @@ canned black beans:
   traits: [canned]
   rows: { frida: 1814, nickel: beans-black-canned-drained-solids }
   estimates:
-    oxalate: 2 Black beans hold a fair amount of oxalate, even when canned and drained.
+    oxalate: 3 Surveys disagree, and some find black beans among the pulses richest in oxalate.
 
 haricot beans:
   id: 4018
@@ -256,6 +264,8 @@ butter beans:
   is: plant
   family: boiled dried beans
   rows: { bls: G780432, fodmap: lima-beans-boiled }
+  estimates:
+    oxalate: 1 Butter beans hold much less oxalate than haricot beans and their relatives.
 
 canned butter beans:
   id: 4022
@@ -267,6 +277,8 @@ canned butter beans:
   family: canned dried beans
   traits: [canned]
   rows: { fodmap: butter-beans-canned }
+  estimates:
+    oxalate: 1 Butter beans hold much less oxalate than haricot beans and their relatives.
   risks:
     sulfites: Pale beans in jars and cans often have sulfites added to keep their colour.
   tips:
@@ -299,6 +311,7 @@ pinto beans:
   roles: beans and lentils
   is: plant
   family: boiled dried beans
+  rows: { usda: 175200 }
 
 canned pinto beans:
   id: 4026
@@ -346,7 +359,7 @@ flageolet beans:
 
 dried broad beans:
   id: 4030
-  also: [dried fava beans, split fava beans, ful beans, field beans]
+  also: [dried fava beans, split fava beans, ful beans, field beans, faba beans]
   portion: 120 g, 4 heaped tablespoons, cooked
   wiki: Vicia faba
   roles: beans and lentils
@@ -512,7 +525,7 @@ lupini beans:
 
 mixed beans:
   id: 4042
-  also: [canned mixed beans, beans, four bean mix, mixed pulses]
+  also: [canned mixed beans, canned beans, canned pulses, four bean mix, mixed pulses]
   portion: 120 g, half a can, drained
   wiki: Bean
   roles: beans and lentils
@@ -562,3 +575,16 @@ marinated tofu:
   roles: plant protein
   made: { tofu: 88, soy sauce: 7, vegetable oil: 3, sugar: 2 }
   often: { garlic: 1, sesame oil: 1, chilli powder: 0.2, ground ginger: 0.2 }
+
+dried beans:
+  id: 4047
+  also: [beans, dry beans, boiled beans, pulses, dried pulses, legumes]
+  portion: 120 g, 4 heaped tablespoons, cooked
+  wiki: Bean
+  roles: beans and lentils
+  is: plant
+  family: boiled dried beans
+  tips:
+    galactans fodmap: Soak them overnight and boil them in fresh water. Rinsed canned lentils and chickpeas are the gentlest pulses.
+    oxalate: Kinds differ widely. Lentils, split peas and black-eyed beans have much less than haricot beans.
+    soy peanuts lupin: Soya beans, peanuts and lupin are legumes too, and each has its own entry.
