@@ -62,6 +62,8 @@ gluten-free baking powder:
   family: purified baking aids
   risks:
     corn: Cornflour is the usual filler.
+  tips:
+    nightshades: Brands sold as corn-free often use potato starch instead.
 cream of tartar:
   id: 21007
   also: [potassium bitartrate]
@@ -87,15 +89,16 @@ gelatine:
   roles: setting agent
   is: meat
   family: purified baking aids
-  rows: { bls: R468000, frida: 1190 }
+  rows: { bls: R468000, frida: 1190, oxalate: gelatin-2008 = 1 x 169599/1 }
   estimates:
     histamine: 1 It is boiled out of skin and bone, and advice lists for histamine disagree about it.
   risks:
     pork: Most gelatine is made from pig skin.
     beef: Gelatine is often made from cattle hide and bone.
+    fish: Kosher and halal gelatine is often made from fish.
   tips:
     meat pork beef: Agar and pectin set without any animal product.
-    fish: Kosher gelatine is sometimes made from fish.
+    sulfites: A few brands declare sulfites left from processing, so check the packet.
 agar:
   id: 21010
   also: [agar-agar, kanten, China grass]
@@ -149,9 +152,11 @@ citric acid:
   roles: sour juice
   is: microbe
   family: purified baking aids
+  rows: { bls: R552000 }
+  risks:
+    corn: It is usually fermented from corn sugar, though next to none of the corn remains.
   tips:
     salicylate: Dissolved in water, it stands in for lemon juice or vinegar.
-    corn: It is often fermented from corn sugar, but purifying leaves no corn protein.
 soya lecithin:
   id: 21016
   also: [soy lecithin, lecithin granules]
@@ -367,7 +372,7 @@ collagen powder:
     fish: Marine collagen comes from fish skin and scales.
 glycerine:
   id: 21036
-  also: [glycerin, vegetable glycerine]
+  also: [glycerin]
   portion: 3 g, half a teaspoon
   wiki: Glycerol
   roles: binder
@@ -375,9 +380,11 @@ glycerine:
   family: purified baking aids
   estimates:
     sorbitol mannitol: 0 Glycerine is well absorbed, unlike sorbitol and mannitol.
+  risks:
+    meat pork beef: Most is made from vegetable oil, but some comes from pork or beef fat.
 sourdough starter:
   id: 21037
-  also: [levain, leaven]
+  also: [levain]
   portion: 20 g, 1 tablespoon
   wiki: Sourdough
   roles: raising agent
@@ -385,6 +392,8 @@ sourdough starter:
   made: { wheat flour: 50, water: 50 }
   often: { rye flour: 15 }
   traits: [cultured]
+  overrule:
+    oxalate: 1 Rye holds oxalate, but a spoonful of starter has little flour in it.
   tips:
     yeast: It is a culture of wild yeasts, so sourdough is not yeast-free.
 food colouring:
@@ -426,7 +435,7 @@ royal icing:
     egg: Glacé icing, made with water, sets without egg.
 glacé icing:
   id: 21042
-  also: [water icing, icing, sugar glaze]
+  also: [water icing, sugar glaze]
   portion: 20 g, 1 tablespoon
   wiki: Icing (food)
   roles: cake topping
@@ -464,7 +473,7 @@ ganache:
   rows: { bls: R943000 }
 sprinkles:
   id: 21047
-  also: [hundreds and thousands, sugar strands, nonpareils]
+  also: [hundreds and thousands, sugar strands, nonpareils, jimmies]
   portion: 4 g, 1 teaspoon
   roles: cake topping
   made: { sugar: 84, cornflour: 10, glucose syrup: 4, palm oil: 2 }
@@ -504,6 +513,9 @@ sweet mincemeat:
   roles: jam
   made: { sugar: 32, apple: 26, raisins: 18, sultanas: 14, mixed peel: 4, palm oil: 4, mixed spice: 1 }
   often: { suet: 6, brandy: 3, almonds: 2 }
+  rows: { cofid: 17-765 }
+  overrule:
+    galactans: 0 A spoonful holds too little almond for its galactans to count.
   risks:
     gluten wheat: The suet is often dusted with wheat flour.
 shortcrust pastry:
@@ -514,6 +526,8 @@ shortcrust pastry:
   made: { wheat flour: 58, palm oil: 18, rapeseed oil: 10, water: 13, salt: 1 }
   often: { butter: 28, lard: 14, egg: 5 }
   rows: { ciqual: 23410, nickel: pie-crust }
+  risks:
+    soy: Ready-made American crusts often hold soya oil or soya lecithin.
   tips:
     dairy: Ready-made pastry is often made with vegetable fat alone. Bakers and home cooks mostly use butter.
 sweet shortcrust pastry:
@@ -525,6 +539,8 @@ sweet shortcrust pastry:
   made: { wheat flour: 49, butter: 27, sugar: 16, egg: 8 }
   often: { almonds: 5 }
   rows: { bls: Y8A8030 }
+  overrule:
+    galactans: 0 A slice holds too little ground almond for its galactans to count.
 puff pastry:
   id: 21053
   also: [flaky pastry, rough puff pastry, pâte feuilletée]
@@ -535,6 +551,7 @@ puff pastry:
   rows: { bls: D072000 }
   risks:
     egg: It is usually glazed with egg before baking.
+    soy: Ready-made American and Australian sheets often hold soya oil or soya lecithin.
   tips:
     dairy: Ready-rolled puff pastry often has no milk unless it says all-butter.
 filo pastry:
@@ -545,7 +562,7 @@ filo pastry:
   roles: [pastry, wrapper]
   made: { wheat flour: 70, water: 27, sunflower oil: 2, salt: 1 }
   often: { cornflour: 3 }
-  rows: { ciqual: 23430 }
+  rows: { cofid: 11-855 }
   tips:
     dairy: The sheets have no milk, but are usually brushed with butter. Oil works as well.
 choux pastry:
@@ -578,6 +595,10 @@ gluten-free pastry:
   roles: pastry
   made: { rice flour: 28, cornflour: 22, palm oil: 24, water: 24, xanthan gum: 1, salt: 1 }
   often: { potato starch: 10, butter: 20, egg: 6, soya lecithin: 0.3 }
+  risks:
+    lupin: Some gluten-free baking uses lupin flour, above all in mainland Europe.
+  tips:
+    wheat: A few brands use gluten-free wheat starch, which does not suit a wheat allergy.
 cake mix:
   id: 21059
   also: [sponge mix, yellow cake mix]
@@ -596,3 +617,22 @@ meringue powder:
   wiki: Meringue
   roles: binder
   made: { egg white: 250, cornflour: 40, sugar: 25, cream of tartar: 2 }
+pancake mix:
+  id: 21061
+  also: [waffle mix, batter mix]
+  portion: 55 g, 3 pancakes' worth, dry
+  wiki: Baking mix
+  roles: baking flour
+  made: { wheat flour: 84, sugar: 10, baking powder: 4.5, salt: 1.5 }
+  often: { skimmed milk powder: 4, soya lecithin: 0.3 }
+  risks:
+    egg: Some mixes hold dried egg, and most others are made up with eggs.
+vegetable glycerine:
+  id: 21062
+  portion: 3 g, half a teaspoon
+  wiki: Glycerol
+  roles: binder
+  is: plant
+  family: purified baking aids
+  estimates:
+    sorbitol mannitol: 0 Glycerine is well absorbed, unlike sorbitol and mannitol.

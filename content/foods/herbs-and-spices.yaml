@@ -8,12 +8,14 @@ salt:
   rows: { bls: R111000, frida: 417, nickel: [salt-sea, salt-iodized] }
 black pepper:
   id: 18002
-  also: [peppercorns, ground black pepper, black peppercorns, green peppercorns, cracked pepper, kali mirch]
+  also: [peppercorns, ground black pepper, black peppercorns, green peppercorns, cracked pepper, kali mirch, ground pepper]
   portion: 0.5 g, a quarter of a teaspoon
   roles: [heat, savoury spice]
   is: plant
   family: pinch spices
   rows: { bls: R258100 }
+  estimates:
+    histamine: 1 Advice lists for histamine say pepper can irritate the gut, though a little is usually tolerated.
   tips:
     salicylate: The rating goes by weight, and one twist of the mill is very little. Add it at the table so that you control the amount.
 white pepper:
@@ -24,6 +26,8 @@ white pepper:
   roles: heat
   is: plant
   family: pinch spices
+  estimates:
+    histamine: 1 Advice lists for histamine say pepper can irritate the gut, though a little is usually tolerated.
 pink peppercorns:
   id: 18004
   also: [pink pepper]
@@ -307,6 +311,7 @@ dried fenugreek leaves:
   family: aromatic leaves
   estimates:
     salicylate: 3 Patient lists put fenugreek among the highest in salicylate.
+    histamine: 1 Some advice lists for histamine name fenugreek, though the evidence is weak.
   tips:
     peanuts: Fenugreek is a legume, and some people with a peanut allergy react to it.
 fresh ginger:
@@ -360,6 +365,7 @@ cinnamon:
   rows: { usda: 171320 }
   estimates:
     oxalate: 2 Cinnamon is rich in oxalate, though little of it is in the form that the gut absorbs.
+    histamine: 1 Some advice lists for histamine name cinnamon, though the evidence is weak.
   tips:
     oxalate: Simmer a stick and lift it out instead of stirring in the powder.
 cloves:
@@ -371,6 +377,8 @@ cloves:
   is: plant
   family: bark and fruit spices
   rows: { usda: 171321 }
+  estimates:
+    histamine: 1 Some advice lists for histamine name cloves, though the evidence is weak.
 allspice:
   id: 18041
   also: [Jamaica pepper, pimento berries, ground allspice]
@@ -393,6 +401,8 @@ star anise:
   roles: warm spice
   is: plant
   family: pinch spices
+  estimates:
+    histamine: 1 Some advice lists for histamine name anise, though the evidence is weak.
 nutmeg:
   id: 18044
   also: [ground nutmeg, jaiphal]
@@ -401,6 +411,8 @@ nutmeg:
   is: plant
   family: pinch spices
   rows: { frida: 1157 }
+  estimates:
+    histamine: 1 Some advice lists for histamine name nutmeg, though the evidence is weak.
   tips:
     treeNuts: Despite its name, nutmeg is a seed and is not related to tree nuts.
 mace:
@@ -411,6 +423,8 @@ mace:
   roles: warm spice
   is: plant
   family: pinch spices
+  estimates:
+    histamine: 1 Mace is the coat of the nutmeg, which some advice lists for histamine name on weak evidence.
 saffron:
   id: 18046
   also: [kesar, zafferano]
@@ -429,6 +443,8 @@ cumin:
   roles: savoury spice
   is: plant
   family: carrot-family seed spices
+  estimates:
+    histamine: 1 Some advice lists for histamine name cumin, though the evidence is weak.
 ground coriander:
   id: 18048
   also: [coriander seeds, coriander powder, dhania]
@@ -467,6 +483,8 @@ aniseed:
   roles: warm spice
   is: plant
   family: carrot-family seed spices
+  estimates:
+    histamine: 1 Some advice lists for histamine name anise, though the evidence is weak.
 ajwain:
   id: 18052
   also: [carom seeds, ajowan]
@@ -689,7 +707,7 @@ garlic powder:
   roles: garlic flavour
   is: plant
   family: pinch spices
-  rows: { usda: 171325 }
+  rows: { usda: 171325, oxalate: garlic-powder-2008 = 1 x 171325/1 }
   estimates:
     fructans: 3 Garlic is very rich in fructans, and drying concentrates them.
     salicylate: 0 Patient lists put garlic in the low group for salicylate.
@@ -774,6 +792,7 @@ seasoned salt:
   often: { paprika: 5, celery seed: 1.5, MSG: 8, cornflour: 3, yeast extract: 1, mustard powder: 1, wheat flour: 1 }
   overrule:
     oxalate: 0 It is mostly salt, so a portion holds too little spice to bring much oxalate.
+    fructans: 2 Dried onion and garlic are very rich in fructans, but a portion is mostly salt.
   risks:
     dairy: Some brands are bulked out with lactose.
     meat: The kind sold as chicken salt can hold chicken extract.
@@ -788,6 +807,8 @@ herb salt:
   rows: { bls: R115000 }
   overrule:
     mannitol: 0 A portion holds far too little celery for its mannitol to count.
+    fructans: 1 It is nearly all salt, so a portion holds only a trace of onion and its fructans.
+    oxalate: 0 It is nearly all salt, so a portion holds too few herbs to bring much oxalate.
 mixed herbs:
   id: 18083
   also: [dried mixed herbs, dried herbs]
@@ -825,8 +846,10 @@ curry powder:
   made: { ground coriander: 35, turmeric: 25, cumin: 15, fenugreek: 8, chilli powder: 6, ground ginger: 4, black pepper: 4, fennel seeds: 3 }
   often: { mustard powder: 4, garlic powder: 1.5, onion powder: 1.5, celery seed: 1 }
   rows: { usda: 170924 }
+  overrule:
+    fructans: 1 FODMAP testing finds plain curry powder low in fructans, but some blends add a little onion or garlic.
   tips:
-    fructans: Plain blends are low in FODMAPs. Choose one without onion or garlic.
+    fructans: Choose one that lists only spices.
     gluten wheat: A few cheap blends are bulked out with flour, so check the label.
 garam masala:
   id: 18088
@@ -888,6 +911,8 @@ furikake:
   roles: [spice blend, umami seasoning]
   made: { sesame seeds: 50, nori: 20, sugar: 15, salt: 15 }
   often: { bonito flakes: 15, soy sauce: 5, egg: 5, MSG: 2 }
+  overrule:
+    oxalate: 2 Sesame is very rich in oxalate, but it makes up only part of a teaspoon.
   risks:
     dairy crustaceans: Many flavours add lactose or shrimp powder.
 gomasio:
@@ -923,6 +948,8 @@ za'atar:
   portion: 3 g, 1 teaspoon
   roles: spice blend
   made: { dried thyme: 30, sesame seeds: 30, sumac: 20, oregano: 15, salt: 5 }
+  overrule:
+    oxalate: 2 Sesame is very rich in oxalate, but it makes up only part of a teaspoon.
   risks:
     gluten wheat: Some blends are bulked out with roasted wheat.
 ras el hanout:
@@ -934,7 +961,7 @@ ras el hanout:
   often: { paprika: 10, cayenne pepper: 1.5 }
 baharat:
   id: 18102
-  also: [Lebanese seven-spice, advieh]
+  also: [Lebanese seven-spice]
   portion: 2 g, 1 teaspoon
   roles: spice blend
   made: { black pepper: 20, allspice: 20, cumin: 18, ground coriander: 15, cinnamon: 15, cloves: 5, nutmeg: 4, cardamom: 3 }
@@ -947,6 +974,8 @@ dukkah:
   roles: [spice blend, seed topping]
   made: { hazelnuts: 45, sesame seeds: 30, ground coriander: 12, cumin: 9, salt: 3, black pepper: 1 }
   often: { almonds: 10, pistachios: 10, peanuts: 10 }
+  overrule:
+    fructans galactans: 0 A spoonful holds too little almond or pistachio for their fructans or galactans to count.
 berbere:
   id: 18104
   portion: 3 g, 1 teaspoon
@@ -986,6 +1015,8 @@ taco seasoning:
   roles: spice blend
   made: { paprika: 25, chilli powder: 18, cumin: 15, salt: 15, onion powder: 12, garlic powder: 10, oregano: 5 }
   often: { cornflour: 10, yeast extract: 1.5, wheat flour: 5 }
+  risks:
+    dairy: Some packet mixes are bulked out with whey.
   tips:
     fructans: Mix your own from cumin, paprika and oregano.
 Old Bay seasoning:
@@ -1023,16 +1054,18 @@ lemon pepper:
   portion: 1 g, half a teaspoon
   roles: spice blend
   made: { salt: 40, black pepper: 35, lemon zest: 15, citric acid: 10 }
-  often: { onion powder: 5, garlic powder: 5, celery seed: 1 }
+  often: { onion powder: 5, garlic powder: 5, celery seed: 1, cornflour: 2 }
 everything bagel seasoning:
   id: 18114
   portion: 3 g, 1 teaspoon
   wiki: Everything bagel
   roles: [spice blend, seed topping]
   made: { sesame seeds: 40, garlic powder: 17, onion powder: 17, poppy seeds: 14, salt: 12 }
+  overrule:
+    oxalate: 2 Sesame is very rich in oxalate, but it makes up only part of a teaspoon.
 horseradish:
   id: 18115
-  also: [fresh horseradish, horseradish root, grated horseradish]
+  also: [fresh horseradish, horseradish root]
   portion: 5 g, 1 teaspoon, grated
   roles: [heat, fresh aromatic]
   is: plant
@@ -1044,3 +1077,20 @@ horseradish:
   tips:
     sulfites: The fresh root has none, but jars of grated horseradish often do.
     mustard: It is a relative of mustard, and a few people react to both.
+chilli powder blend:
+  id: 18116
+  also: [mild chilli powder, American chili powder, Mexican chilli powder]
+  portion: 2.7 g, 1 teaspoon
+  wiki: Chili powder
+  roles: [spice blend, heat]
+  made: { chilli powder: 78, cumin: 9, salt: 5, garlic powder: 4, oregano: 4 }
+  rows: { usda: 171319, oxalate: chili-powder-2008 = 1 x 171319/2 }
+  overrule:
+    fructans: 2 Dried garlic is very rich in fructans, but it is only a small part of the blend.
+poultry seasoning:
+  id: 18117
+  portion: 1.5 g, 1 teaspoon
+  wiki: Spice mix
+  roles: [spice blend, woody herb]
+  made: { sage: 35, dried thyme: 30, marjoram: 15, rosemary: 12, black pepper: 5, nutmeg: 3 }
+  often: { celery seed: 1.5, onion powder: 5 }

@@ -81,7 +81,7 @@ balsamic vinegar:
     fructose: It is sweet with grape must, so a second spoonful takes it over the limit.
 malt vinegar:
   id: 19007
-  also: [barley malt vinegar, brown vinegar]
+  also: [barley malt vinegar, brown vinegar, chip shop vinegar]
   portion: 15 g, 1 tablespoon
   wiki: Vinegar
   roles: vinegar
@@ -93,7 +93,7 @@ malt vinegar:
   risks:
     yeast: It starts as an ale, and traces of yeast can remain.
   tips:
-    gluten: Very little gluten survives brewing. Coeliac advice allows it in the UK, but not in the US or Australia.
+    gluten: Little gluten survives brewing, but it is hard to measure and coeliac advice differs by country. Cider vinegar has none.
 rice vinegar:
   id: 19008
   also: [rice wine vinegar, komezu]
@@ -106,6 +106,8 @@ rice vinegar:
     salicylate: 1 Rice is low in salicylate, but patient lists are wary of most vinegars.
   risks:
     yeast: It starts as rice wine, and traces of yeast can remain.
+  tips:
+    gluten wheat: Japanese grain vinegar looks the same but is brewed with wheat, so check that the label lists only rice.
 black vinegar:
   id: 19009
   also: [Chinkiang vinegar, Zhenjiang vinegar, Chinese black vinegar]
@@ -128,7 +130,7 @@ soy sauce:
   is: [soy, wheat, yeast]
   family: brewed soy sauces
   traits: [fermented, aged]
-  rows: { bls: R143000, amines: soy-sauce-1985, nickel: sauce-soy, oxalate: sauce-soy-2023 = 1 x 174277/1 }
+  rows: { bls: R143000, amines: soy-sauce-1985, nickel: sauce-soy, oxalate: sauce-soy-2023 = 1 x 174277/1, frida: 92 }
   tips:
     gluten wheat: Tamari labelled gluten-free tastes much the same.
     soy: Coconut aminos is the closest stand-in without soya.
@@ -213,6 +215,7 @@ miso:
   tips:
     gluten: Choose rice miso. Mugi miso is made with barley.
     fructans: Keep to a small spoonful, as fructans add up in larger amounts.
+    fish: Miso sold for soup often has dashi mixed in, which is made from fish.
 doenjang:
   id: 19017
   also: [Korean soybean paste, yellow bean paste, yellow bean sauce, taucu]
@@ -304,6 +307,8 @@ sushi vinegar:
   roles: vinegar
   made: { rice vinegar: 68, sugar: 26, salt: 6 }
   often: { glucose syrup: 10 }
+  risks:
+    gluten wheat: Some Japanese brands are based on grain vinegar, which is brewed with wheat.
 kecap manis:
   id: 19025
   also: [sweet soy sauce, ketjap manis]
@@ -333,6 +338,8 @@ vegetarian oyster sauce:
   roles: umami seasoning
   made: { water: 52, sugar: 22, soy sauce: 13, salt: 6, cornflour: 4, shiitake mushroom: 3 }
   often: { yeast extract: 1 }
+  overrule:
+    mannitol: 1 Mushrooms are rich in mannitol, but a spoonful holds only a little of their extract.
 hoisin sauce:
   id: 19029
   also: [hoisin, Peking sauce, char siu sauce]
@@ -344,7 +351,7 @@ hoisin sauce:
     fructans: 2 Garlic is very rich in fructans, but a portion holds well under a clove.
 teriyaki sauce:
   id: 19030
-  also: [teriyaki marinade, tare]
+  also: [teriyaki marinade]
   portion: 30 g, 2 tablespoons
   wiki: Teriyaki
   roles: cooking sauce
@@ -365,6 +372,9 @@ sweet and sour sauce:
   roles: [cooking sauce, dip]
   made: { water: 42, sugar: 23, pineapple: 13, white vinegar: 11, tomato paste: 7, cornflour: 4 }
   often: { soy sauce: 3, onion: 6, red pepper: 5, celery: 2 }
+  rows: { cofid: 17-336 }
+  overrule:
+    mannitol: 0 A portion holds too little celery for its mannitol to count.
 plum sauce:
   id: 19033
   also: [duck sauce]
@@ -389,6 +399,8 @@ XO sauce:
   made: { rapeseed oil: 38, scallops: 22, prawns: 15, shallot: 10, garlic: 7, red chilli: 5, sugar: 3 }
   often: { ham: 6, soy sauce: 3, oyster sauce: 3 }
   traits: [cured]
+  risks:
+    fish: Many recipes add dried fish or fish sauce.
 tonkatsu sauce:
   id: 19036
   also: [okonomiyaki sauce, yakisoba sauce]
@@ -396,6 +408,8 @@ tonkatsu sauce:
   roles: table sauce
   made: { water: 28, sugar: 22, apple: 14, tomato paste: 12, white vinegar: 12, onion: 4, salt: 5, cornflour: 3 }
   often: { soy sauce: 5, Worcestershire sauce: 5, oyster sauce: 3, celery: 1, chicken stock: 2 }
+  overrule:
+    mannitol: 0 A portion holds too little celery for its mannitol to count.
 gochujang:
   id: 19037
   also: [Korean chilli paste]
@@ -419,6 +433,9 @@ doubanjiang:
   made: { red chilli: 58, broad beans: 22, salt: 14, wheat flour: 6 }
   often: { doenjang: 8, garlic: 2 }
   traits: [fermented, aged]
+  overrule:
+    fructose: 0 A spoonful holds too few broad beans for their fructose to count.
+    galactans: 1 A spoonful holds only a few broad beans, and fermentation lowers their galactans.
 chilli crisp:
   id: 19040
   also: [chili crunch, crispy chilli oil, Lao Gan Ma]
@@ -450,6 +467,7 @@ Vegemite:
   risks:
     wheat: The yeast is grown on wheat as well as barley.
     sulfites: Its caramel colour can bring sulfites.
+    celery: Its flavouring has included celery extract, which Australian labels need not name.
   tips:
     gluten: A gluten-free version is sold, made from baker's yeast.
 chicken stock:
@@ -559,9 +577,11 @@ dashi:
   portion: 200 g, 1 small bowl
   roles: stock
   made: { water: 98, bonito flakes: 1.5, kombu: 0.5 }
-  often: { MSG: 0.2, yeast extract: 0.1 }
+  often: { MSG: 0.2 }
   risks:
     dairy: Instant dashi granules are often bulked out with lactose.
+    yeast: Instant dashi often holds yeast extract.
+    soy gluten wheat: Dashi sachets and liquid concentrates are often seasoned with soy sauce.
   tips:
     fish: Dashi made from kombu alone has no fish.
 bone broth:
@@ -602,6 +622,7 @@ stock cube:
   rows: { bls: R810000 }
   risks:
     dairy: Some cubes hold lactose or other milk solids.
+    pork: Ham and pork cubes are common, and some meat cubes hold pork fat.
   tips:
     fructans: Almost all cubes hold onion or garlic, sometimes listed only as flavouring.
 vegetable stock cube:
@@ -624,7 +645,7 @@ gravy:
   roles: gravy
   made: { chicken stock: 90, wheat flour: 5, rapeseed oil: 4, salt: 0.5 }
   often: { beef stock: 45, butter: 3, lard: 2, red wine: 1.5, cornflour: 2, soya lecithin: 0.1 }
-  rows: { nickel: brown-gravy-canned-or-bottled }
+  rows: { nickel: brown-gravy-canned-or-bottled, oxalate: gravy-2008 = 1 x 171564/1 }
   tips:
     gluten wheat: Thicken the meat juices with cornflour instead of flour.
 gravy granules:
@@ -641,7 +662,7 @@ onion gravy:
   portion: 80 g, 1 ladle
   roles: gravy
   made: { beef stock: 70, onion: 30, butter: 4, wheat flour: 4 }
-  often: { red wine: 6, Worcestershire sauce: 1, mustard: 0.5 }
+  often: { red wine: 6, Worcestershire sauce: 1, mustard: 0.5, cornflour: 2 }
 sausage gravy:
   id: 19056
   also: [country gravy, sawmill gravy]
@@ -678,6 +699,9 @@ bread sauce:
   portion: 50 g, 3 tablespoons
   roles: gravy
   made: { milk: 75, white bread: 15, onion: 6, butter: 4, cloves: 0.1, nutmeg: 0.1 }
+  rows: { cofid: 17-772 }
+  estimates:
+    fructans: 1 A whole onion steeps in the milk, and its fructans add to those of the bread.
 ketchup:
   id: 19061
   also: [tomato ketchup, catsup]
@@ -707,6 +731,11 @@ brown sauce:
   roles: table sauce
   made: { tomato: 30, malt vinegar: 25, sugar: 15, molasses: 10, water: 8, date: 4, cornflour: 3, tamarind paste: 3, salt: 2 }
   often: { rye flour: 2, onion powder: 0.5, garlic powder: 0.2, mustard powder: 0.2, celery seed: 0.1, wheat flour: 1 }
+  estimates:
+    salicylate: 3 Patient lists put spiced bottled sauces among the highest in salicylate.
+  overrule:
+    galactans: 0 A spoonful holds too little rye flour for its galactans to count.
+    oxalate: 1 Its dates, tamarind and molasses bring a little oxalate.
 barbecue sauce:
   id: 19064
   also: [BBQ sauce]
@@ -714,7 +743,7 @@ barbecue sauce:
   roles: table sauce
   made: { water: 27, tomato paste: 25, sugar: 24, white vinegar: 14, molasses: 5, cornflour: 2, salt: 2, onion powder: 0.6, garlic powder: 0.4 }
   often: { mustard powder: 0.5, Worcestershire sauce: 1.5, celery seed: 0.1, honey: 3, soy sauce: 1 }
-  rows: { bls: R148200, nickel: sauce-barbecue }
+  rows: { bls: R148200, nickel: sauce-barbecue, oxalate: sauce-barbecue-2023 = 2 x 74406010/1 }
 Worcestershire sauce:
   id: 19065
   also: [Worcester sauce, Lea & Perrins]
@@ -726,6 +755,8 @@ Worcestershire sauce:
   overrule:
     fructans: 0 Despite the onion and garlic, FODMAP testing finds this long-matured sauce low in fructans.
     oxalate nickel: 0 A teaspoon holds too little molasses, tamarind or spice to bring much oxalate or nickel.
+  risks:
+    corn: Many American brands are sweetened with corn syrup.
   tips:
     gluten: The British recipe uses barley malt vinegar, while the American one uses spirit vinegar.
     fish: Vegan versions leave out the anchovies.
@@ -740,9 +771,12 @@ mustard:
   rows: { bls: R132000, frida: 433, nickel: mustard-yellow-plain, oxalate: mustard-yellow-2023 = 1 x 172234/1 }
   overrule:
     oxalate: 0 The trace of turmeric adds very little.
+  tips:
+    gluten wheat: In Britain, plain mustard often means English mustard, which usually holds wheat flour.
+    sulfites: Yellow mustard seldom has sulfites, but Dijon usually does.
 Dijon mustard:
   id: 19067
-  also: [Dijon, French mustard]
+  also: [Dijon]
   portion: 5 g, 1 teaspoon
   roles: table sauce
   made: { water: 44, mustard seeds: 29, white vinegar: 21, salt: 6 }
@@ -758,7 +792,6 @@ English mustard:
   roles: [table sauce, heat]
   made: { water: 54, mustard powder: 24, sugar: 12, salt: 8, turmeric: 0.8, citric acid: 1 }
   often: { wheat flour: 6 }
-  rows: { bls: R134000 }
   tips:
     gluten wheat: The jar usually holds wheat flour. Mix your own from pure mustard powder.
 wholegrain mustard:
@@ -780,12 +813,14 @@ honey mustard:
   often: { mayonnaise: 30 }
 mayonnaise:
   id: 19071
-  also: [mayo, Kewpie mayonnaise]
+  also: [mayo]
   portion: 15 g, 1 tablespoon
   roles: [creamy dressing, table sauce]
   made: { rapeseed oil: 78, egg yolk: 7, water: 8, white vinegar: 4, sugar: 1.5, salt: 1 }
   often: { mustard: 1.5, lemon juice: 0.5 }
   rows: { bls: Q991000, nickel: mayonnaise, oxalate: mayonnaise-2023 = 1 x 83107000/2 }
+  overrule:
+    salicylate: 1 It holds little vinegar, and patient lists put mayonnaise in the medium group for salicylate.
   risks:
     soy: American and Japanese brands are usually made with soya oil.
   tips:
@@ -799,6 +834,8 @@ light mayonnaise:
   made: { water: 56, rapeseed oil: 26, white vinegar: 6, cornflour: 4, egg yolk: 4, sugar: 2.5, salt: 1.5 }
   often: { mustard: 1.5, double cream: 1, lemon juice: 0.5 }
   rows: { usda: 173594 }
+  overrule:
+    salicylate: 1 It holds little vinegar, and patient lists put mayonnaise in the medium group for salicylate.
   risks:
     soy: American brands are usually made with soya oil.
 salad cream:
@@ -811,6 +848,7 @@ salad cream:
   risks:
     soy: American brands are usually made with soya oil.
     dairy: Some European brands add yoghurt or milk protein.
+    nightshades: American brands are usually seasoned with paprika.
 aioli:
   id: 19074
   also: [garlic mayonnaise, garlic mayo, alioli, garlic sauce]
@@ -862,7 +900,7 @@ ranch dressing:
   roles: [creamy dressing, dip]
   made: { mayonnaise: 52, buttermilk: 32, sour cream: 12, chives: 1, dill: 0.5, garlic powder: 1, onion powder: 1, salt: 0.5 }
   often: { MSG: 0.4, xanthan gum: 0.2 }
-  rows: { usda: 173592, nickel: salad-dressing-ranch-regular }
+  rows: { usda: 173592, nickel: salad-dressing-ranch-regular, oxalate: salad-dressing-creamy-ranch-regular-2023 = 1.5 x 173592/1 }
 Caesar dressing:
   id: 19080
   portion: 30 g, 2 tablespoons
@@ -878,17 +916,17 @@ blue cheese dressing:
   also: [blue cheese dip, Roquefort dressing]
   portion: 30 g, 2 tablespoons
   roles: [creamy dressing, dip]
-  made: { mayonnaise: 40, sour cream: 22, blue cheese: 20, buttermilk: 15, white wine vinegar: 3 }
-  often: { garlic powder: 0.3, Worcestershire sauce: 0.5, xanthan gum: 0.2 }
+  made: { mayonnaise: 40, sour cream: 22, blue cheese: 20, buttermilk: 15, white vinegar: 3 }
+  often: { garlic powder: 0.3, Worcestershire sauce: 0.5, xanthan gum: 0.2, white wine vinegar: 3 }
   rows: { bls: X354060 }
 vinaigrette:
   id: 19082
-  also: [French dressing, salad dressing]
+  also: [French dressing]
   portion: 25 g, 2 small tablespoons
   roles: salad dressing
   made: { olive oil: 68, white wine vinegar: 24, Dijon mustard: 6, salt: 1 }
   often: { garlic: 1, shallot: 3, honey: 3 }
-  rows: { ciqual: 11110 }
+  rows: { ciqual: 11110, oxalate: salad-dressing-olive-oil-and-vinegar-2023 = 1.5 x 83106000/2 }
   tips:
     nightshades: American bottled French dressing is different, and is made with tomato and paprika.
 balsamic dressing:
@@ -905,7 +943,7 @@ Italian dressing:
   roles: salad dressing
   made: { water: 38, rapeseed oil: 28, white wine vinegar: 20, sugar: 8, salt: 2, garlic: 1.5, red pepper: 1, onion powder: 1, oregano: 0.5 }
   often: { Parmesan: 1.5, xanthan gum: 0.3, mustard: 1 }
-  rows: { usda: 171019, nickel: salad-dressing-italian-regular }
+  rows: { usda: 171019, nickel: salad-dressing-italian-regular, oxalate: salad-dressing-italian-regular-2023 = 1.5 x 171019/1 }
   risks:
     soy: American brands are usually made with soya oil.
 lemon dressing:
@@ -935,7 +973,7 @@ sesame dressing:
   often: { egg yolk: 2, xanthan gum: 0.2, mustard: 0.5 }
 tahini sauce:
   id: 19088
-  also: [tahini dressing, tarator sauce]
+  also: [tahini dressing]
   portion: 30 g, 2 tablespoons
   wiki: Tahini
   roles: [salad dressing, dip]
@@ -950,6 +988,8 @@ hot sauce:
   made: { white vinegar: 60, red chilli: 35, salt: 5 }
   often: { garlic: 1.5, xanthan gum: 0.2 }
   traits: [fermented]
+  overrule:
+    fructans: 1 Some brands add garlic, but a spoonful holds only a trace of its fructans.
   tips:
     fructans: The simplest kinds hold only chillies, vinegar and salt.
 sriracha:
@@ -993,7 +1033,7 @@ peri-peri sauce:
   often: { xanthan gum: 0.3 }
 sambal oelek:
   id: 19094
-  also: [sambal ulek, chilli paste]
+  also: [sambal ulek]
   portion: 6 g, 1 teaspoon
   wiki: Sambal
   roles: [heat, cooking paste]
@@ -1033,7 +1073,7 @@ zhoug:
   portion: 15 g, 1 tablespoon
   wiki: Zhug
   roles: [heat, relish]
-  made: { fresh coriander: 38, olive oil: 28, red chilli: 22, garlic: 7, lemon juice: 3, cumin: 1, salt: 1 }
+  made: { fresh coriander: 38, olive oil: 28, green chilli: 22, garlic: 7, lemon juice: 3, cumin: 1, salt: 1 }
 nuoc cham:
   id: 19099
   also: [Vietnamese dipping sauce]
@@ -1041,6 +1081,8 @@ nuoc cham:
   wiki: Nước chấm
   roles: [dip, salad dressing]
   made: { water: 46, fish sauce: 19, sugar: 16, lime juice: 14, garlic: 3, red chilli: 2 }
+  estimates:
+    salicylate: 1 Chilli is very high in salicylate, and some cooks use a lot.
   overrule:
     fructans: 2 Garlic is very rich in fructans, but a portion holds well under a clove.
 horseradish sauce:
@@ -1054,6 +1096,7 @@ horseradish sauce:
   rows: { bls: U990200 }
   risks:
     sulfites: Grated horseradish is usually kept white with sulfites.
+    soy: American brands are usually made with soya oil.
 wasabi paste:
   id: 19101
   also: [wasabi]
@@ -1077,6 +1120,7 @@ mint sauce:
   roles: [table sauce, relish]
   made: { white vinegar: 35, water: 24, mint: 22, sugar: 18, salt: 1 }
   often: { malt vinegar: 15, xanthan gum: 0.3 }
+  rows: { cofid: 17-707 }
 cranberry sauce:
   id: 19103
   also: [cranberry jelly]
@@ -1084,7 +1128,7 @@ cranberry sauce:
   roles: relish
   made: { cranberry: 42, sugar: 36, water: 22 }
   often: { glucose syrup: 15 }
-  rows: { salicylate: cranberry-sauce }
+  rows: { salicylate: cranberry-sauce, usda: 173961, oxalate: cranberry-sauce-canned-sweetened-2023 = 0.125 x 173961/1 }
   tips:
     fructose: American canned kinds often use high-fructose corn syrup. Choose one made with sugar.
 white sauce:
@@ -1095,7 +1139,7 @@ white sauce:
   roles: [cooking sauce, pasta sauce]
   made: { milk: 88, butter: 7, wheat flour: 7, salt: 0.5 }
   often: { cornflour: 2 }
-  rows: { bls: X320253 }
+  rows: { bls: X320253, oxalate: cream-sauce-homemade-2008 = 1 x 174525/1 }
   tips:
     lactose: It works just as well with lactose-free milk.
     gluten wheat: Thicken it with cornflour or rice flour instead.
@@ -1123,7 +1167,6 @@ carbonara sauce:
   roles: pasta sauce
   made: { single cream: 55, bacon: 20, Parmesan: 13, egg yolk: 11, black pepper: 0.3 }
   often: { cornflour: 2, garlic: 1, onion: 3, wheat flour: 2 }
-  rows: { bls: X328312 }
 tomato pasta sauce:
   id: 19108
   also: [marinara sauce, pasta sauce, tomato sauce, spaghetti sauce, napoletana sauce, pomodoro sauce]
@@ -1132,9 +1175,12 @@ tomato pasta sauce:
   roles: pasta sauce
   made: { canned tomato: 85, onion: 10, olive oil: 4, garlic: 1.5, sugar: 1, salt: 0.8, basil: 0.5 }
   often: { celery: 2, cornflour: 1 }
-  rows: { bls: X321813, nickel: sauce-tomato-pasta }
+  rows: { bls: X321813, nickel: sauce-tomato-pasta, oxalate: marinara-spaghetti-sauce-ready-to-serve-2023 = 1 x 171192/1 }
+  overrule:
+    mannitol: 0 A portion holds too little celery for its mannitol to count.
   tips:
     fructans: Simmer plain canned tomatoes with garlic-infused oil and basil instead.
+    dairy: A few plain-looking jars add cheese, so check the label.
 arrabbiata sauce:
   id: 19109
   also: [arrabiata]
@@ -1142,12 +1188,16 @@ arrabbiata sauce:
   roles: pasta sauce
   made: { canned tomato: 92, olive oil: 5, garlic: 2, red chilli: 2, salt: 0.8 }
   often: { onion: 8 }
+  estimates:
+    nickel: 2 Plain tomato pasta sauce has tested high in nickel, and this is made the same way.
 puttanesca sauce:
   id: 19110
   portion: 125 g, half a cup
   wiki: Spaghetti alla puttanesca
   roles: pasta sauce
   made: { canned tomato: 78, black olives: 10, olive oil: 5, capers: 3, anchovies: 3, garlic: 2, chilli flakes: 0.2 }
+  estimates:
+    nickel: 2 Plain tomato pasta sauce has tested high in nickel, and this is made the same way.
 Bolognese sauce:
   id: 19111
   also: [ragù, meat sauce]
@@ -1156,6 +1206,10 @@ Bolognese sauce:
   made: { canned tomato: 48, beef: 33, onion: 10, carrot: 5, celery: 4, olive oil: 2, garlic: 1, salt: 0.7 }
   often: { pork: 12, red wine: 7, milk: 6, stock cube: 0.7 }
   rows: { ciqual: 11114 }
+  estimates:
+    nickel: 1 It is about half tomato sauce, which has tested fairly high in nickel.
+  overrule:
+    mannitol: 1 Celery is rich in mannitol, but a portion holds only a small piece.
 pizza sauce:
   id: 19112
   portion: 50 g, 3 tablespoons
@@ -1176,11 +1230,13 @@ pesto:
     oxalate: 2 Basil and pine nuts both hold oxalate, and pesto packs in a lot of them.
   overrule:
     fructans: 2 Garlic is very rich in fructans, but a portion holds well under a clove.
+    galactans: 1 Cashews are rich in galactans, but a portion holds only a nut or two.
   risks:
     egg: Jars often use Grana Padano, which is made with lysozyme from egg.
     nightshades: Jars are often thickened with potato flakes.
   tips:
     treeNuts: Most jars replace some of the pine nuts with cashews.
+    peanuts: Cheap pesto is occasionally made with peanuts, so ask when eating out.
 red pesto:
   id: 19114
   also: [pesto rosso, sun-dried tomato pesto]
@@ -1190,6 +1246,8 @@ red pesto:
   made: { olive oil: 38, sun-dried tomato: 20, tomato paste: 18, Parmesan: 8, cashews: 7, basil: 6, garlic: 2, salt: 1 }
   often: { pine nuts: 2, white wine vinegar: 2 }
   rows: { bls: X3A7010 }
+  overrule:
+    galactans: 1 Cashews are rich in galactans, but a portion holds only a nut or two.
   risks:
     egg: Jars often use Grana Padano, which is made with lysozyme from egg.
 hollandaise:
@@ -1211,6 +1269,8 @@ béarnaise sauce:
   rows: { bls: X371143 }
   estimates:
     fructans: 1 It is built on shallots, whose fructans stay in even after straining.
+  risks:
+    mustard: Jars and packet mixes often hold mustard.
 beurre blanc:
   id: 19117
   also: [white wine sauce]
@@ -1273,6 +1333,8 @@ tikka masala sauce:
   roles: cooking sauce
   made: { canned tomato: 45, onion: 20, single cream: 14, yoghurt: 9, rapeseed oil: 4, sugar: 3, garlic: 2, fresh ginger: 1.5, tandoori masala: 2 }
   often: { cashews: 4, cornflour: 2, butter: 3 }
+  risks:
+    peanuts: Some takeaways use ground peanuts in place of almonds or cashews.
 korma sauce:
   id: 19125
   portion: 125 g, half a cup
@@ -1280,6 +1342,8 @@ korma sauce:
   roles: cooking sauce
   made: { water: 30, onion: 20, coconut milk: 20, single cream: 16, sugar: 5, rapeseed oil: 4, garlic: 1.5, fresh ginger: 1.5, curry powder: 1.5 }
   often: { almonds: 4, cashews: 4, cornflour: 2 }
+  risks:
+    peanuts: Some takeaways use ground peanuts in place of almonds or cashews.
 Japanese curry roux:
   id: 19126
   also: [curry roux, curry cubes, Golden Curry]
@@ -1290,7 +1354,7 @@ Japanese curry roux:
   often: { MSG: 3, cornflour: 5, lard: 10, beef: 1, skimmed milk powder: 2, soy sauce: 1, honey: 0.5, peanuts: 0.5 }
 Indian curry paste:
   id: 19127
-  also: [curry paste, tikka paste, balti paste, Madras paste, tandoori paste, rogan josh paste]
+  also: [tikka paste, balti paste, Madras paste, tandoori paste, rogan josh paste]
   portion: 30 g, 2 tablespoons
   wiki: Curry
   roles: cooking paste
@@ -1312,7 +1376,7 @@ Thai green curry paste:
   portion: 20 g, 1 heaped tablespoon
   wiki: Green curry
   roles: cooking paste
-  made: { red chilli: 33, lemongrass: 19, garlic: 16, shallot: 12, salt: 11, galangal: 6, makrut lime leaves: 1.5, cumin: 1 }
+  made: { green chilli: 33, lemongrass: 19, garlic: 16, shallot: 12, salt: 11, galangal: 6, makrut lime leaves: 1.5, cumin: 1 }
   often: { shrimp paste: 4, fish sauce: 2 }
   tips:
     crustaceans fish: Traditional pastes hold shrimp paste. Look for one labelled vegan.
@@ -1411,7 +1475,7 @@ tomatillo salsa:
   portion: 60 g, 4 tablespoons
   wiki: Salsa verde
   roles: [dip, relish]
-  made: { tomatillo: 74, onion: 13, red chilli: 7, fresh coriander: 3, garlic: 2, salt: 1 }
+  made: { tomatillo: 74, onion: 13, green chilli: 7, fresh coriander: 3, garlic: 2, salt: 1 }
 tzatziki:
   id: 19141
   also: [cacık]
@@ -1431,6 +1495,7 @@ raita:
   roles: dip
   made: { yoghurt: 73, cucumber: 24, mint: 1.5, cumin: 0.4, salt: 0.6 }
   often: { onion: 8, red chilli: 0.7 }
+  rows: { cofid: 17-832 }
 baba ganoush:
   id: 19143
   also: [moutabal, aubergine dip, baba ghanoush]
@@ -1447,11 +1512,16 @@ taramasalata:
   made: { rapeseed oil: 50, water: 18, white bread: 14, cod roe: 12, lemon juice: 5, salt: 1 }
   often: { onion: 4 }
   traits: [cured]
+  rows: { ciqual: 8293 }
+  risks:
+    nightshades: Some recipes are based on mashed potato instead of bread.
 muhammara:
   id: 19145
   portion: 45 g, 3 tablespoons
   roles: dip
   made: { red pepper: 52, walnuts: 22, breadcrumbs: 9, olive oil: 9, pomegranate molasses: 5, garlic: 1.5, chilli flakes: 1, cumin: 0.5 }
+  risks:
+    sesame: Many recipes add tahini.
 toum:
   id: 19146
   also: [Lebanese garlic sauce]
@@ -1493,6 +1563,9 @@ mango chutney:
   roles: relish
   made: { sugar: 48, mango: 44, white vinegar: 5, salt: 2, fresh ginger: 0.7 }
   often: { garlic: 0.7, chilli powder: 0.3, mustard seeds: 0.3 }
+  rows: { cofid: 17-343 }
+  overrule:
+    fructans: 1 Some brands add garlic, but a spoonful holds only a trace of its fructans.
 apple chutney:
   id: 19151
   also: [fruit chutney, chutney]
@@ -1518,13 +1591,14 @@ tomato chutney:
   roles: relish
   made: { tomato: 65, sugar: 26, onion: 14, white vinegar: 12, red chilli: 1.5, salt: 1 }
   often: { garlic: 1, mustard seeds: 0.6, malt vinegar: 8, cornflour: 1.5 }
+  rows: { cofid: 17-345 }
 green chutney:
   id: 19154
   also: [coriander chutney, mint chutney, hari chutney]
   portion: 20 g, 1 tablespoon
   wiki: Chutney
   roles: [relish, dip]
-  made: { fresh coriander: 40, water: 22, mint: 20, lemon juice: 9, red chilli: 5, fresh ginger: 2, salt: 1.5 }
+  made: { fresh coriander: 40, water: 22, mint: 20, lemon juice: 9, green chilli: 5, fresh ginger: 2, salt: 1.5 }
   often: { garlic: 3, yoghurt: 15, peanuts: 5 }
 tamarind chutney:
   id: 19155
@@ -1538,8 +1612,10 @@ coconut chutney:
   id: 19156
   portion: 40 g, 2 heaped tablespoons
   roles: [relish, dip]
-  made: { coconut: 48, water: 36, chana dal: 7, red chilli: 3, rapeseed oil: 3, fresh ginger: 1, mustard seeds: 0.8, curry leaves: 0.4, salt: 1 }
+  made: { coconut: 48, water: 36, chana dal: 7, green chilli: 3, rapeseed oil: 3, fresh ginger: 1, mustard seeds: 0.8, curry leaves: 0.4, salt: 1 }
   often: { asafoetida: 0.1, yoghurt: 8, peanuts: 6 }
+  overrule:
+    galactans: 1 Dal is rich in galactans, but a portion holds very little.
 lime pickle:
   id: 19157
   also: [achar, Indian pickle]
@@ -1565,6 +1641,9 @@ sandwich pickle:
   roles: relish
   made: { sugar: 25, malt vinegar: 20, carrot: 16, swede: 14, onion: 9, cauliflower: 5, tomato paste: 3, date: 3, apple: 3, cornflour: 2 }
   traits: [pickled]
+  rows: { cofid: 17-718 }
+  estimates:
+    salicylate: 3 Patient lists put spiced pickles among the highest in salicylate.
   risks:
     sulfites: The vegetables or lemon juice are often preserved with sulfites.
     mustard: Some brands include mustard among the spices.
@@ -1576,6 +1655,7 @@ piccalilli:
   made: { white vinegar: 30, cauliflower: 26, onion: 15, gherkin: 12, sugar: 12, mustard powder: 2, salt: 2, turmeric: 0.5 }
   often: { wheat flour: 3, cornflour: 3, malt vinegar: 15 }
   traits: [pickled]
+  rows: { cofid: 17-702 }
 gherkin relish:
   id: 19161
   also: [pickle relish, sweet relish, hot dog relish, relish]
@@ -1592,6 +1672,9 @@ sweetcorn relish:
   roles: relish
   made: { sweetcorn: 35, white vinegar: 22, sugar: 20, onion: 10, red pepper: 9, cornflour: 3, mustard seeds: 1 }
   often: { celery: 3 }
+  rows: { cofid: 17-708 }
+  overrule:
+    mannitol: 0 A portion holds too little celery for its mannitol to count.
 chicken stock cube:
   id: 19163
   also: [chicken bouillon, chicken stock powder, chicken powder]
@@ -1638,6 +1721,8 @@ mentsuyu:
   portion: 30 g, 2 tablespoons
   roles: [umami seasoning, stock]
   made: { soy sauce: 40, dashi: 30, mirin: 22, sugar: 8 }
+  overrule:
+    mannitol: 0 A portion holds too little kelp stock for its mannitol to count.
 sweet bean sauce:
   id: 19168
   also: [tianmianjiang, sweet flour sauce, chunjang]
@@ -1676,3 +1761,109 @@ pomegranate molasses:
     salicylate: 2 Pomegranate is medium in salicylate on patient lists, and boiling concentrates it.
     oxalate: 1 Pomegranate holds some oxalate, which boiling concentrates.
     nickel: 0 A spoonful brings little nickel.
+salad dressing:
+  id: 19172
+  also: [bottled dressing]
+  portion: 30 g, 2 tablespoons
+  roles: salad dressing
+  made: { rapeseed oil: 42, water: 34, white vinegar: 15, sugar: 7, salt: 2 }
+  often: { white wine vinegar: 10, egg yolk: 3, buttermilk: 10, mustard: 2, garlic: 1, honey: 1.5, anchovies: 1, soy sauce: 1.5, sesame oil: 1, cornflour: 1.5 }
+  tips:
+    egg dairy fish: Dressings differ widely. When eating out, ask for plain oil and vinegar.
+American French dressing:
+  id: 19173
+  also: [Catalina dressing]
+  portion: 30 g, 2 tablespoons
+  wiki: French dressing
+  roles: salad dressing
+  made: { rapeseed oil: 42, water: 20, white vinegar: 15, sugar: 15, tomato paste: 5, salt: 2, paprika: 0.5, onion powder: 0.5 }
+  often: { garlic powder: 0.3, mustard powder: 0.3, xanthan gum: 0.2 }
+  rows: { usda: 171414 }
+  risks:
+    soy: It is usually made with soya oil.
+    dairy egg: Creamy kinds can hold whey or egg yolk.
+Japanese mayonnaise:
+  id: 19174
+  also: [Kewpie mayonnaise, Kewpie mayo]
+  portion: 15 g, 1 tablespoon
+  wiki: Mayonnaise
+  roles: [creamy dressing, table sauce]
+  made: { rapeseed oil: 71, egg yolk: 15, rice vinegar: 6, cider vinegar: 6, salt: 2 }
+  often: { MSG: 0.4, mustard powder: 0.3 }
+  risks:
+    soy: It is usually made with soya oil.
+American cocktail sauce:
+  id: 19175
+  also: [shrimp cocktail sauce]
+  portion: 30 g, 2 tablespoons
+  wiki: Cocktail sauce
+  roles: [dip, table sauce]
+  made: { ketchup: 84, prepared horseradish: 12, lemon juice: 4 }
+  often: { Worcestershire sauce: 1.5, hot sauce: 0.5 }
+prepared horseradish:
+  id: 19176
+  also: [grated horseradish, jarred horseradish]
+  portion: 5 g, 1 teaspoon
+  wiki: Horseradish
+  roles: [heat, relish]
+  made: { horseradish: 70, white vinegar: 18, water: 10, salt: 2 }
+  risks:
+    sulfites: Grated horseradish is usually kept white with sulfites.
+    soy: Some American brands add soya oil.
+soffritto:
+  id: 19177
+  also: [mirepoix]
+  portion: 50 g, 3 heaped tablespoons
+  wiki: Mirepoix
+  roles: onion flavour
+  made: { onion: 48, carrot: 24, celery: 24, olive oil: 4 }
+  often: { garlic: 2, butter: 4 }
+  tips:
+    celery: It is the base of many Italian and French soups, stews and sauces, and menus seldom mention it.
+vodka sauce:
+  id: 19178
+  also: [creamy tomato sauce]
+  portion: 125 g, half a cup
+  wiki: Penne alla vodka
+  roles: pasta sauce
+  made: { tomato pasta sauce: 80, double cream: 20 }
+  often: { vodka: 3, Parmesan: 3, butter: 2 }
+vegan pesto:
+  id: 19179
+  also: [dairy-free pesto]
+  portion: 30 g, 2 tablespoons
+  wiki: Pesto
+  roles: pasta sauce
+  made: { olive oil: 46, basil: 38, cashews: 8, pine nuts: 4, garlic: 2.5, salt: 1.5 }
+  often: { nutritional yeast: 3 }
+  overrule:
+    fructans: 2 Garlic is very rich in fructans, but a portion holds well under a clove.
+    galactans: 1 Cashews are rich in galactans, but a portion holds only a nut or two.
+  risks:
+    soy: Some jars use tofu in place of the cheese.
+    nightshades: Jars are often thickened with potato flakes.
+liquid aminos:
+  id: 19180
+  also: [Bragg liquid aminos, soy aminos]
+  portion: 5 g, 1 teaspoon
+  wiki: Hydrolyzed vegetable protein
+  roles: umami seasoning
+  is: soy
+  estimates:
+    fructose sorbitol mannitol: 0 It is made from soya protein, and holds next to no fructose or sugar alcohols.
+    fructans galactans: 0 A teaspoon brings few fructans or galactans.
+    histamine: 2 Advice lists for histamine name hydrolysed protein seasonings.
+    salicylate: 0 Soya is low in salicylate on patient lists.
+    oxalate: 0 A teaspoon brings little oxalate.
+    nickel: 1 Soya beans are rich in nickel, and some passes into the sauce.
+gluten-free gravy granules:
+  id: 19181
+  also: [gluten-free gravy mix]
+  portion: 5 g, 1 heaped teaspoon
+  wiki: Gravy
+  roles: gravy
+  made: { potato starch: 62, palm oil: 18, salt: 12, sugar: 6, onion powder: 1.5 }
+  often: { cornflour: 20, soya lecithin: 1, MSG: 1.5, celery seed: 0.2 }
+  risks:
+    yeast: Most brands are flavoured with yeast extract.
+    meat beef: Some flavours hold beef or chicken extract.
