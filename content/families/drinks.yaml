@@ -20,7 +20,7 @@ tea leaf infusions:
   fructans: 0 A lightly brewed cup of this tea is low in fructans.
   galactans: 0 Tea leaves give off next to no galactans.
   histamine: 1 Tea holds little histamine, but advice lists suggest limiting drinks made from the tea plant.
-  salicylate: 2 Patient lists put tea in the high salicylate group.
+  salicylate: 3 Patient lists put tea between high and very high for salicylate.
   oxalate: 1 Tea leaves are rich in oxalate, and some passes into the cup.
   nickel: 1 Tea leaves gather nickel, and some passes into the cup.
 mild herbal infusions:

@@ -31,6 +31,8 @@ ale:
   rows: { frida: [1913, 1912], nickel: beer }
   risks:
     wheat: Many ales add wheat for a better head.
+  tips:
+    dairy lactose: Kinds sold as milkshake IPA are brewed with lactose from milk.
 cask ale:
   id: 25004
   also: [real ale, best bitter, bitter beer, mild ale]
@@ -60,6 +62,7 @@ stout:
   tips:
     lactose: Milk, cream and pastry stouts are different, as they are brewed with lactose.
     dairy: Milk, cream and pastry stouts are different, as they are brewed with lactose from milk.
+    molluscs: Oyster stout can be brewed with real oysters.
 milk stout:
   id: 25006
   also: [sweet stout, cream stout, pastry stout]
@@ -193,8 +196,8 @@ red wine:
   tips:
     histamine: Red wine usually holds more histamine than white, and the amount varies from bottle to bottle.
     sulfites: Dry reds tend to hold less than white or sweet wines. Even wine with none added has a little from fermentation.
-    egg: Some wines are cleared with egg white. Wine labelled vegan is not.
-    dairy: Some wines are cleared with milk protein. Wine labelled vegan is not.
+    egg: Some wines are cleared with egg white, so look for egg on the back label. Wine labelled vegan is made without it.
+    dairy: Some wines are cleared with milk protein, so look for milk on the back label. Wine labelled vegan is made without it.
 white wine:
   id: 25017
   like: red wine
@@ -205,8 +208,8 @@ white wine:
     histamine: Young, dry whites usually hold the least histamine of any wine, but the alcohol still counts.
     sulfites: Cooking does not remove all the sulfites.
     fish: Some wines are cleared with isinglass from fish. Wine labelled vegan is not.
-    dairy: Some wines are cleared with milk protein. Wine labelled vegan is not.
-    egg: Some wines are cleared with egg white. Wine labelled vegan is not.
+    egg: Some wines are cleared with egg white, so look for egg on the back label. Wine labelled vegan is made without it.
+    dairy: Some wines are cleared with milk protein, so look for milk on the back label. Wine labelled vegan is made without it.
 sweet white wine:
   id: 25018
   like: red wine
@@ -223,6 +226,8 @@ rosé wine:
     fructose: 1 Tables disagree on dry rosé. One finds some spare fructose, and another finds none.
   tips:
     fructose: Choose the driest style. Blush wines such as white Zinfandel keep much more fructose.
+    egg: Some wines are cleared with egg white, so look for egg on the back label. Wine labelled vegan is made without it.
+    dairy: Some wines are cleared with milk protein, so look for milk on the back label. Wine labelled vegan is made without it.
 sparkling wine:
   id: 25020
   like: red wine
@@ -232,6 +237,8 @@ sparkling wine:
   rows: { bls: P2A6110, frida: 246, amines: wine-table-and-sparkling-1971, salicylate: wine }
   tips:
     fructose: Brut is drier than extra dry, and demi-sec is sweet.
+    egg: Some wines are cleared with egg white, so look for egg on the back label. Wine labelled vegan is made without it.
+    dairy: Some wines are cleared with milk protein, so look for milk on the back label. Wine labelled vegan is made without it.
 dessert wine:
   id: 25021
   like: red wine
@@ -248,6 +255,8 @@ alcohol-free wine:
   wiki: Non-alcoholic wine
   traits: [fermented]
   rows: { bls: N014000 }
+  estimates:
+    fructose: 1 It is usually sweetened with grape juice, which can bring spare fructose.
   tips:
     histamine: Taking out the alcohol does not take out the amines.
 port:
@@ -312,7 +321,7 @@ sweet vermouth:
   rows: { bls: P341600, frida: 220 }
 sake:
   id: 25030
-  also: [rice wine, nihonshu, cooking sake]
+  also: [nihonshu, cooking sake]
   portion: 90 g, 2 small cups
   roles: wine
   is: [plant, yeast]
@@ -624,7 +633,6 @@ crème de cassis:
   is: [distilled, plant]
   family: sweet liqueurs
   traits: [alcohol]
-  rows: { bls: P510000 }
   estimates:
     salicylate: 3 Patient lists put blackcurrants in the very high salicylate group.
 cherry brandy:
@@ -819,6 +827,8 @@ margarita:
   made: { tequila: 50, orange liqueur: 25, lime juice: 24.5, salt: 0.5 }
   often: { agave syrup: 8 }
   rows: { bls: P9B4000 }
+  risks:
+    sulfites: Bottled citrus juice and ready-made sour mix are often preserved with sulfites.
   tips:
     fructose: Ask for it without agave syrup or ready-made sour mix.
 daiquiri:
@@ -826,6 +836,8 @@ daiquiri:
   portion: 90 g, 1 glass
   roles: cocktail
   made: { rum: 65, lime juice: 25, sugar: 10 }
+  risks:
+    sulfites: Bottled citrus juice and ready-made sour mix are often preserved with sulfites.
 caipirinha:
   id: 25078
   portion: 100 g, 1 glass
@@ -876,6 +888,8 @@ whisky sour:
   roles: cocktail
   made: { bourbon: 48, lemon juice: 25, water: 17, sugar: 10 }
   often: { egg white: 15 }
+  risks:
+    sulfites: Bottled citrus juice and ready-made sour mix are often preserved with sulfites.
   tips:
     egg: The foam is usually egg white. Ask for it without, from a clean shaker.
 pisco sour:
@@ -910,6 +924,8 @@ Long Island iced tea:
   portion: 200 g, 1 glass
   roles: cocktail
   made: { cola: 44, lemon juice: 13, vodka: 7.5, gin: 7.5, rum: 7.5, tequila: 7.5, orange liqueur: 7.5, sugar: 5.5 }
+  risks:
+    sulfites: Bottled citrus juice and ready-made sour mix are often preserved with sulfites.
 Irish coffee:
   id: 25091
   portion: 200 g, 1 glass
@@ -928,3 +944,35 @@ White Russian:
   wiki: White Russian (cocktail)
   roles: cocktail
   made: { vodka: 50, cream: 28, coffee liqueur: 22 }
+rice wine:
+  id: 25094
+  also: [Chinese rice wine, mijiu, cheongju]
+  portion: 15 g, 1 tablespoon
+  roles: wine
+  is: [plant, yeast]
+  family: rice wines
+  traits: [fermented, alcohol]
+  risks:
+    gluten wheat: Chinese and Korean rice wines are often brewed with a wheat starter.
+eggnog:
+  id: 25095
+  portion: 125 g, 1 small glass
+  roles: cocktail
+  made: { milk: 55, cream: 20, egg: 14, sugar: 11, nutmeg: 0.1 }
+  often: { rum: 12, high-fructose corn syrup: 6 }
+Caesar cocktail:
+  id: 25096
+  also: [Bloody Caesar]
+  portion: 200 g, 1 glass
+  wiki: Caesar (cocktail)
+  roles: cocktail
+  made: { Bloody Mary: 99, clams: 1 }
+  often: { high-fructose corn syrup: 3, MSG: 0.2, onion powder: 0.1, garlic powder: 0.05 }
+summer cup:
+  id: 25097
+  also: [Pimm's, Pimm's and lemonade]
+  portion: 220 g, 1 tall glass
+  wiki: Fruit cup (cocktail)
+  roles: cocktail
+  made: { lemonade: 68, gin: 12, bitter aperitif: 10, strawberry: 4, orange: 3, cucumber: 2.5, mint: 0.5 }
+  often: { sweet vermouth: 8 }

@@ -38,6 +38,7 @@ graham cracker:
   roles: biscuit
   made: { wheat flour: 48, wholemeal flour: 22, sugar: 22, vegetable oil: 9, baking powder: 1 }
   often: { honey: 3, soya lecithin: 0.4 }
+  rows: { nickel: crackers-graham }
 
 shortbread:
   id: 22005
@@ -46,6 +47,8 @@ shortbread:
   roles: biscuit
   made: { wheat flour: 53, butter: 33, sugar: 17 }
   often: { cornflour: 6 }
+  estimates:
+    fructans: 1 The wheat in one serving comes close to the fructan limit, and a second helping passes it.
   tips:
     lactose: Butter holds very little lactose, so all-butter shortbread is usually well tolerated.
 
@@ -58,6 +61,8 @@ butter biscuit:
   made: { wheat flour: 50, butter: 27, sugar: 22, egg: 5 }
   often: { vanilla extract: 0.3, desiccated coconut: 1.9 }
   rows: { bls: D734600, frida: 1573, nickel: cookies-sugar }
+  estimates:
+    fructans: 1 The wheat in one serving comes close to the fructan limit, and a second helping passes it.
 
 chocolate chip cookie:
   id: 22007
@@ -67,8 +72,6 @@ chocolate chip cookie:
   made: { wheat flour: 35, dark chocolate: 22, sugar: 22, butter: 18, egg: 6, baking powder: 0.5 }
   often: { vanilla extract: 0.3, hazelnuts: 4, whey powder: 1 }
   rows: { bls: D7A2000, frida: 1574, nickel: cookies-chocolate-chip }
-  tips:
-    treeNuts peanuts: Often made beside nuts and peanuts. Look for a "may contain" warning, or ask.
 
 oat biscuit:
   id: 22008
@@ -130,6 +133,8 @@ wafer biscuit:
   made: { wheat flour: 35, sugar: 34, palm oil: 26, whey powder: 4, soya lecithin: 0.5 }
   often: { hazelnuts: 6, cocoa powder: 3, egg powder: 0.5 }
   rows: { bls: D621200 }
+  risks:
+    peanuts: Often made beside peanuts, and many packs carry a warning for them.
 
 Jaffa cake:
   id: 22014
@@ -221,6 +226,8 @@ coconut macaroon:
   made: { desiccated coconut: 38, sugar: 40, egg white: 22 }
   often: { wheat flour: 3, condensed milk: 15, glucose syrup: 5, potato starch: 1 }
   rows: { bls: D660300 }
+  risks:
+    treeNuts: Many macaroons are made partly or wholly with almonds.
   tips:
     gluten: Check for flour in the mix and for a wafer base.
 
@@ -239,7 +246,7 @@ stroopwafel:
   portion: 32 g, 1 waffle
   roles: biscuit
   made: { wheat flour: 33, glucose-fructose syrup: 30, sugar: 17, butter: 18, cinnamon: 0.3 }
-  often: { egg: 2, soya lecithin: 0.4 }
+  often: { egg: 2, soya lecithin: 0.4, yeast: 0.5 }
   risks:
     soy: Shop versions often hold a little soya flour.
 
@@ -305,6 +312,8 @@ flapjack:
   roles: [snack bar, cake]
   made: { oats: 45, butter: 23, golden syrup: 17, brown sugar: 16 }
   often: { wheat flour: 4, margarine: 15 }
+  risks:
+    treeNuts peanuts: Often made beside tree nuts and peanuts, and many packs warn that it may contain them.
   tips:
     gluten: Make it with gluten-free oats, as ordinary oats often carry stray wheat.
 
@@ -316,6 +325,8 @@ sponge cake:
   made: { egg: 42, wheat flour: 29, sugar: 28 }
   often: { butter: 8, baking powder: 0.6, cornflour: 6 }
   rows: { bls: D077002, oxalate: cake-sponge-1962 }
+  estimates:
+    fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
 
 Victoria sponge:
   id: 22033
@@ -325,6 +336,8 @@ Victoria sponge:
   roles: cake
   made: { wheat flour: 22, sugar: 23, butter: 21, egg: 21, raspberry jam: 14, baking powder: 0.8 }
   often: { buttercream: 15 }
+  estimates:
+    fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
 
 Madeira cake:
   id: 22034
@@ -335,6 +348,8 @@ Madeira cake:
   made: { wheat flour: 29, sugar: 25, butter: 23, egg: 24, baking powder: 0.7 }
   often: { milk: 6, lemon zest: 0.3, ground almonds: 1.9 }
   rows: { bls: D422600 }
+  estimates:
+    fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
 
 birthday cake:
   id: 22035
@@ -344,6 +359,10 @@ birthday cake:
   made: { buttercream: 27, wheat flour: 20, sugar: 20, egg: 14, butter: 11, milk: 8, baking powder: 0.7 }
   often: { fondant icing: 15, raspberry jam: 6, food colouring: 0.05 }
   rows: { nickel: cake-white-with-white-icing }
+  estimates:
+    fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
   tips:
     treeNuts: Ask about the filling and decorations, which can hold marzipan or praline.
 
@@ -354,6 +373,8 @@ cupcake:
   roles: cake
   made: { buttercream: 35, wheat flour: 17, sugar: 17, butter: 15, egg: 15, baking powder: 0.6 }
   often: { sprinkles: 1.5, milk: 4 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
 
 chocolate cake:
   id: 22037
@@ -363,8 +384,8 @@ chocolate cake:
   made: { sugar: 29, wheat flour: 18, butter: 16, egg: 14, milk: 11, dark chocolate: 9, cocoa powder: 4, baking powder: 0.7 }
   often: { glucose syrup: 3, vanilla extract: 0.2 }
   rows: { bls: D433300, nickel: cake-chocolate-with-chocolate-icing }
-  tips:
-    treeNuts peanuts: Often made beside nuts and peanuts. Look for a "may contain" warning, or ask.
+  estimates:
+    fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
 
 flourless chocolate cake:
   id: 22038
@@ -382,6 +403,8 @@ marble cake:
   made: { wheat flour: 31, sugar: 22, butter: 20, egg: 19, milk: 8, cocoa powder: 1.9, baking powder: 0.8 }
   often: { dark chocolate: 6 }
   rows: { bls: D431100 }
+  estimates:
+    fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
 
 carrot cake:
   id: 22040
@@ -400,18 +423,24 @@ lemon drizzle cake:
   roles: cake
   made: { sugar: 30, wheat flour: 22, butter: 20, egg: 20, lemon juice: 7, lemon zest: 0.8, baking powder: 0.8 }
   rows: { bls: D4A8700 }
+  estimates:
+    fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
 
 coffee and walnut cake:
   id: 22042
   portion: 80 g, 1 slice
   roles: cake
   made: { buttercream: 26, wheat flour: 17, sugar: 17, butter: 16, egg: 16, walnuts: 8, instant coffee powder: 0.8, baking powder: 0.7 }
+  estimates:
+    fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
 
 red velvet cake:
   id: 22043
   portion: 90 g, 1 slice
   roles: cake
   made: { cream cheese frosting: 30, wheat flour: 19, sugar: 19, buttermilk: 13, vegetable oil: 11, egg: 8, cocoa powder: 1, food colouring: 0.4, baking powder: 0.5 }
+  estimates:
+    fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
 
 banana bread:
   id: 22044
@@ -597,11 +626,9 @@ doughnut:
   roles: [sweet pastry, cake]
   made: { wheat flour: 43, sugar: 18, vegetable oil: 18, milk: 18, egg: 6, yeast: 1.3 }
   often: { dextrose: 1 }
-  rows: { bls: D741600, nickel: doughnut-cake-type-plain }
+  rows: { bls: D741600 }
   risks:
     soy: Shop versions often hold a little soya flour.
-  tips:
-    soy: Bakery doughnut mixes often hold soya flour.
 
 jam doughnut:
   id: 22065
@@ -624,12 +651,14 @@ churros:
 
 cinnamon roll:
   id: 22067
-  also: [cinnamon bun, cinnamon swirl, kanelbulle]
+  also: [cinnamon bun, cinnamon swirl, kanelbulle, cinnamon scroll]
   portion: 85 g, 1 bun
   roles: [sweet pastry, cake]
   made: { wheat flour: 44, milk: 23, sugar: 18, butter: 14, yeast: 1.5, cinnamon: 1.3 }
   often: { egg: 6, cardamom: 0.2, soya lecithin: 0.2, icing sugar: 6 }
-  rows: { bls: D7A5300 }
+  rows: { bls: D7A5300, nickel: cinnamon-roll-iced }
+  risks:
+    treeNuts: Often topped with pecans or filled with almond paste.
 
 hot cross bun:
   id: 22068
@@ -740,6 +769,8 @@ custard tart:
   roles: sweet pastry
   made: { milk: 40, shortcrust pastry: 34, egg: 15, sugar: 13 }
   often: { cornflour: 2, nutmeg: 0.1, cinnamon: 0.1 }
+  estimates:
+    fructans: 1 The wheat in one serving comes close to the fructan limit, and a large one passes it.
 
 fruit tart:
   id: 22081
@@ -758,14 +789,16 @@ lemon tart:
   roles: sweet pastry
   made: { shortcrust pastry: 32, sugar: 22, egg: 21, cream: 13, lemon juice: 13, lemon zest: 0.7 }
   often: { ground almonds: 3 }
+  estimates:
+    fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
 
 cannoli:
   id: 22083
   also: [cannolo]
   portion: 80 g, 1 cannolo
   roles: sweet pastry
-  made: { ricotta: 46, sugar: 19, wheat flour: 19, vegetable oil: 8, lard: 2, Marsala: 1.9 }
-  often: { dark chocolate: 5, pistachios: 3, mixed peel: 3, egg: 3 }
+  made: { ricotta: 46, sugar: 19, wheat flour: 19, vegetable oil: 10 }
+  often: { dark chocolate: 5, pistachios: 3, mixed peel: 3, egg: 3, lard: 2, Marsala: 1.9 }
 
 vanilla slice:
   id: 22084
@@ -817,12 +850,16 @@ pecan pie:
   portion: 110 g, 1 slice
   roles: [hot pudding, sweet pastry]
   made: { shortcrust pastry: 25, corn syrup: 25, pecans: 19, egg: 15, brown sugar: 13, butter: 5 }
+  estimates:
+    fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
 
 lemon meringue pie:
   id: 22090
   portion: 115 g, 1 slice
   roles: [hot pudding, sweet pastry]
   made: { sugar: 28, shortcrust pastry: 25, egg: 18, water: 13, lemon juice: 10, butter: 4, cornflour: 4 }
+  estimates:
+    fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
 
 Key lime pie:
   id: 22091
@@ -898,6 +935,8 @@ apple crumble:
   roles: hot pudding
   made: { apple: 58, wheat flour: 19, sugar: 15, butter: 11 }
   often: { oats: 6, cinnamon: 0.2 }
+  risks:
+    treeNuts: The topping often includes almonds, walnuts or pecans.
   tips:
     fructose sorbitol: Rhubarb makes a crumble with far less fructose and sorbitol.
 
@@ -908,6 +947,8 @@ rhubarb crumble:
   roles: hot pudding
   made: { rhubarb: 55, wheat flour: 19, sugar: 18, butter: 11 }
   often: { oats: 6 }
+  risks:
+    treeNuts: The topping often includes almonds, walnuts or pecans.
   tips:
     oxalate: Rhubarb is among the richest sources of oxalate, and baking does not remove it.
 
@@ -918,6 +959,8 @@ peach cobbler:
   roles: hot pudding
   made: { peach: 55, wheat flour: 15, sugar: 15, milk: 10, butter: 8, baking powder: 0.7 }
   often: { cornflour: 1, cinnamon: 0.2, egg: 4 }
+  estimates:
+    fructans: 1 The wheat in one serving comes close to the fructan limit, and a large one passes it.
 
 sticky toffee pudding:
   id: 22101
@@ -940,8 +983,8 @@ Christmas pudding:
   also: [plum pudding]
   portion: 100 g, 1 serving
   roles: hot pudding
-  made: { mixed dried fruit: 42, wheat flour: 8, breadcrumbs: 8, brown sugar: 13, suet: 9, egg: 9, apple: 6, brandy: 3, mixed spice: 0.5 }
-  often: { almonds: 3, stout: 5, butter: 3 }
+  made: { mixed dried fruit: 42, wheat flour: 8, breadcrumbs: 8, brown sugar: 13, vegetable suet: 9, egg: 9, apple: 6, brandy: 3, mixed spice: 0.5 }
+  often: { almonds: 3, stout: 5, butter: 3, suet: 9 }
   tips:
     meat beef: Many shop puddings use vegetable suet and are marked vegetarian.
 
@@ -989,6 +1032,8 @@ semolina pudding:
   made: { milk: 86, semolina: 9, sugar: 7 }
   often: { butter: 2, egg: 4 }
   rows: { bls: Y8A4050 }
+  estimates:
+    fructans: 1 The wheat in one serving comes close to the fructan limit, and a large one passes it.
 
 tapioca pudding:
   id: 22109
@@ -1000,7 +1045,7 @@ tapioca pudding:
 
 custard:
   id: 22110
-  also: [vanilla custard, vanilla pudding, blancmange]
+  also: [vanilla custard, vanilla pudding]
   portion: 125 g, half a cup
   roles: [creamy dessert, hot pudding]
   made: { milk: 85, sugar: 9, cornflour: 4, vanilla extract: 0.3 }
@@ -1021,12 +1066,11 @@ chocolate pudding:
 
 crème caramel:
   id: 22112
-  also: [flan, caramel custard, leche flan, pudim]
+  also: [Spanish flan, caramel custard, leche flan, pudim]
   portion: 110 g, 1 pot
   roles: creamy dessert
   made: { milk: 60, egg: 22, sugar: 19, vanilla extract: 0.3 }
-  often: { glucose syrup: 4 }
-  rows: { bls: Y862612 }
+  often: { glucose syrup: 4, condensed milk: 25 }
   tips:
     lactose: It sets just as well with lactose-free milk.
 
@@ -1107,6 +1151,8 @@ cheesecake:
   roles: creamy dessert
   made: { cream cheese: 48, sugar: 15, digestive biscuit: 14, egg: 11, sour cream: 8, butter: 5 }
   often: { vanilla extract: 0.3, lemon juice: 1, cornflour: 1.5 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
   tips:
     lactose: Lactose-free cream cheese bakes the same way.
 
@@ -1119,6 +1165,8 @@ no-bake cheesecake:
   made: { cream cheese: 35, cream: 19, digestive biscuit: 18, sugar: 11, strawberry: 10, butter: 7 }
   often: { gelatine: 0.7, egg: 3, glucose syrup: 3 }
   rows: { bls: D3A6000 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
   tips:
     meat pork beef: Chilled cheesecakes are often set with gelatine. Baked ones rely on egg.
 
@@ -1147,7 +1195,9 @@ ice cream:
   roles: frozen dessert
   made: { milk: 52, cream: 27, sugar: 14, skimmed milk powder: 5, vanilla extract: 0.3 }
   often: { egg yolk: 3, glucose syrup: 4, guar gum: 0.2, locust bean gum: 0.2 }
-  rows: { bls: S241000, frida: 1929, nickel: ice-cream-vanilla }
+  rows: { bls: S241000, frida: 1929, nickel: ice-cream-vanilla, oxalate: ice-cream-vanilla-2023 = 2 x 167575/1 }
+  risks:
+    treeNuts peanuts: Nut and peanut flavours often share the machines, and many tubs carry a warning for them.
   tips:
     lactose: Added milk powder often gives it more lactose than milk has.
     treeNuts peanuts gluten: Parlours share scoops between flavours. Ask for a clean scoop, a fresh tub and no cone.
@@ -1159,6 +1209,8 @@ chocolate ice cream:
   made: { milk: 52, cream: 24, sugar: 16, skimmed milk powder: 4, cocoa powder: 4 }
   often: { egg yolk: 3, glucose syrup: 4, soya lecithin: 0.2 }
   rows: { bls: S242000, frida: 1921, nickel: ice-cream-chocolate }
+  risks:
+    treeNuts peanuts: Nut and peanut flavours often share the machines, and many tubs carry a warning for them.
 
 strawberry ice cream:
   id: 22126
@@ -1167,6 +1219,8 @@ strawberry ice cream:
   made: { milk: 38, cream: 22, strawberry: 20, sugar: 16, skimmed milk powder: 4 }
   often: { egg yolk: 3, glucose-fructose syrup: 4 }
   rows: { frida: 1924 }
+  risks:
+    treeNuts peanuts: Nut and peanut flavours often share the machines, and many tubs carry a warning for them.
 
 nut ice cream:
   id: 22127
@@ -1176,6 +1230,8 @@ nut ice cream:
   roles: frozen dessert
   made: { milk: 58, sugar: 17, cream: 13, pistachios: 4, hazelnuts: 4, skimmed milk powder: 4 }
   often: { egg yolk: 3, glucose syrup: 4, soya lecithin: 0.2 }
+  risks:
+    peanuts: Often made beside peanuts, and many packs carry a warning for them.
 
 cookie dough ice cream:
   id: 22128
@@ -1192,8 +1248,10 @@ gelato:
   roles: frozen dessert
   made: { milk: 65, sugar: 15, cream: 12, skimmed milk powder: 4, dextrose: 4 }
   often: { egg yolk: 4, locust bean gum: 0.3 }
+  risks:
+    treeNuts peanuts: Nut and peanut flavours often share the machines, and many tubs carry a warning for them.
   tips:
-    treeNuts peanuts: Nut flavours share the machine and the spatulas, so ask before you order.
+    treeNuts peanuts: Ask for a clean spatula and a fresh tub.
 
 soft serve:
   id: 22130
@@ -1219,7 +1277,7 @@ frozen yoghurt:
   wiki: Frozen yogurt
   roles: frozen dessert
   made: { yoghurt: 58, milk: 20, sugar: 16, skimmed milk powder: 3, glucose syrup: 3 }
-  rows: { bls: S221700 }
+  rows: { bls: S221700, nickel: yogurt-frozen-vanilla }
   tips:
     lactose: It holds about as much lactose as ice cream, despite the cultures.
 
@@ -1231,6 +1289,8 @@ sorbet:
   made: { raspberry: 40, water: 35, sugar: 21, glucose syrup: 4 }
   often: { egg white: 1.5, glucose-fructose syrup: 5 }
   rows: { bls: S201000, frida: 1927, nickel: sorbet-fruit-flavored }
+  risks:
+    dairy: Some brands add milk protein, and most are made on the same machines as ice cream.
   tips:
     egg dairy: Some sorbets are smoothed with egg white, and American sherbet holds milk.
 
@@ -1242,6 +1302,8 @@ lemon sorbet:
   roles: frozen dessert
   made: { water: 54, sugar: 26, lemon juice: 20 }
   often: { glucose syrup: 5, egg white: 1.5 }
+  risks:
+    dairy: Some brands add milk protein, and most are made on the same machines as ice cream.
   tips:
     dairy: Ask for a clean scoop, as sorbet is often served beside ice cream.
 
@@ -1252,6 +1314,8 @@ mango sorbet:
   roles: frozen dessert
   made: { mango: 48, water: 30, sugar: 20, lemon juice: 1.5 }
   often: { glucose syrup: 5, egg white: 1.5 }
+  risks:
+    dairy: Some brands add milk protein, and most are made on the same machines as ice cream.
 
 ice lolly:
   id: 22136
@@ -1300,6 +1364,8 @@ barfi:
   roles: [sweets, cake]
   made: { khoa: 72, sugar: 26, ghee: 2, cardamom: 0.2 }
   often: { pistachios: 3, almonds: 3 }
+  risks:
+    peanuts: Often made beside peanuts, and many packs carry a warning for them.
   tips:
     treeNuts: Sweet shops keep plain and nut sweets side by side, so ask before you buy.
 
@@ -1310,6 +1376,8 @@ kaju katli:
   roles: [sweets, cake]
   made: { cashews: 58, sugar: 38, water: 4 }
   often: { ghee: 2, cardamom: 0.2 }
+  risks:
+    peanuts: Often made beside peanuts, and many packs carry a warning for them.
 
 laddu:
   id: 22142
@@ -1318,6 +1386,8 @@ laddu:
   roles: [sweets, cake]
   made: { gram flour: 40, sugar: 36, ghee: 23, cardamom: 0.3 }
   often: { cashews: 4, semolina: 6 }
+  risks:
+    peanuts: Often made beside peanuts, and many packs carry a warning for them.
 
 rasgulla:
   id: 22143
@@ -1333,6 +1403,8 @@ soan papdi:
   roles: [sweets, cake]
   made: { sugar: 42, ghee: 22, gram flour: 18, wheat flour: 16, cardamom: 0.2 }
   often: { almonds: 2, pistachios: 1.5, glucose syrup: 4 }
+  risks:
+    peanuts: Often made beside peanuts, and many packs carry a warning for them.
 
 mochi:
   id: 22145
@@ -1343,6 +1415,7 @@ mochi:
   often: { cornflour: 2, potato starch: 2 }
   risks:
     soy: Shop versions often hold a little soya flour.
+    peanuts sesame: Peanut and sesame are common fillings, and other flavours often carry a warning for them.
   tips:
     gluten: Glutinous rice holds no gluten, despite its name.
 
@@ -1411,6 +1484,8 @@ mooncake:
   roles: [cake, sweet pastry]
   made: { lotus seeds: 24, sugar: 28, wheat flour: 17, vegetable oil: 10, golden syrup: 9, salted egg: 10, egg: 2 }
   often: { peanut oil: 8, lard: 4, sesame seeds: 2, walnuts: 3 }
+  risks:
+    soy: The filling is often made with soya oil.
   tips:
     peanuts: Lotus paste is often cooked in peanut oil.
 
@@ -1455,6 +1530,8 @@ basbousa:
   roles: [cake, sweet pastry]
   made: { semolina: 30, sugar: 31, yoghurt: 15, butter: 12, water: 12 }
   often: { desiccated coconut: 5, almonds: 3, egg: 8, rose water: 0.5 }
+  estimates:
+    fructans: 1 The wheat in one serving comes close to the fructan limit, and a large one passes it.
   tips:
     gluten wheat: Semolina is wheat, even when the recipe lists no flour.
 
@@ -1512,3 +1589,33 @@ pastry cream:
   roles: creamy dessert
   made: { milk: 70, sugar: 15, egg yolk: 11, cornflour: 5, vanilla extract: 0.3 }
   often: { wheat flour: 4, butter: 3 }
+
+toaster pastry:
+  id: 22166
+  also: [Pop-Tart]
+  portion: 50 g, 1 pastry
+  roles: [sweet breakfast, sweet pastry]
+  made: { wheat flour: 42, sugar: 20, glucose-fructose syrup: 20, vegetable oil: 10, apple sauce: 5, strawberry: 3, baking powder: 0.6 }
+  often: { gelatine: 0.2, soya lecithin: 0.2, whey powder: 1, food colouring: 0.05 }
+  rows: { nickel: breakfast-tart-toaster-pastry }
+  estimates:
+    fructans: 1 The wheat in one pastry comes close to the fructan limit, and a twin pack passes it.
+  tips:
+    meat pork beef: The gelatine is in the icing, so kinds without icing usually have none.
+
+peanut butter cookie:
+  id: 22167
+  also: [peanut biscuit]
+  portion: 35 g, 1 large cookie
+  roles: biscuit
+  made: { sugar: 30, wheat flour: 26, peanut butter: 25, butter: 14, egg: 7, baking powder: 0.5 }
+  often: { soya lecithin: 0.2 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+spotted dick:
+  id: 22168
+  portion: 110 g, 1 serving
+  roles: hot pudding
+  made: { wheat flour: 33, milk: 21, currants: 19, vegetable suet: 15, sugar: 11, baking powder: 1 }
+  often: { suet: 15, egg: 7, lemon zest: 0.3 }

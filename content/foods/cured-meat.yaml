@@ -9,9 +9,11 @@ ham:
   rows: { bls: W424000, frida: 693, nickel: luncheon-meat-ham, oxalate: ham-boiled-1962 }
   risks:
     celery: Celery is often in the seasoning, or is used as a natural curing agent.
+    soy dairy: Re-formed ham is often bound with soya or milk protein.
   tips:
     histamine: Cooked ham holds fewer amines than air-dried ham. Buy small packs and eat them soon after opening.
-    gluten soy dairy: Ham cut from the joint is the plainest. Re-formed ham can hold starch, soya or milk protein, and breaded ham has wheat.
+    soy dairy: Ham cut from the joint is the plainest.
+    gluten: Breaded ham has a wheat crumb, and re-formed ham can hold starch.
 
 bacon:
   id: 15002
@@ -21,10 +23,8 @@ bacon:
   made: { pork belly: 95, water: 3, curing salt: 1.9 }
   often: { sugar: 0.5 }
   traits: [cured, smoked]
-  rows: { bls: W415000, frida: 1137, nickel: pork-bacon-oven-cooked, oxalate: bacon-streaky-fried-1962 }
+  rows: { bls: W415000, frida: 1137 }
   risks:
-    celery: Celery is often in the seasoning, or is used as a natural curing agent.
-  tips:
     celery: Bacon sold as uncured or naturally cured is often made with celery powder.
 
 pork sausage:
@@ -36,6 +36,8 @@ pork sausage:
   made: { pork mince: 75, water: 12, rusk: 10, salt: 1.5, black pepper: 0.2, sage: 0.2, mace: 0.1 }
   often: { onion powder: 0.4, dextrose: 0.5, yeast extract: 0.2 }
   rows: { nickel: pork-sausage-link-patty-pan-cooked, oxalate: sausage-cooked-pork-beef-2023 = 2 oz }
+  estimates:
+    histamine: 2 Sausage meat is minced and then kept for days, which gives histamine time to form.
   risks:
     sulfites: Fresh sausages in Britain, Ireland and Australia are often preserved with sulfites.
     beef: The skin is often made from beef collagen.
@@ -52,6 +54,8 @@ gluten-free sausage:
   roles: sausage
   made: { pork mince: 88, water: 7, rice flour: 3, salt: 1.5, black pepper: 0.2, sage: 0.2 }
   often: { onion powder: 0.4, cornflour: 1, potato starch: 1 }
+  estimates:
+    histamine: 2 Sausage meat is minced and then kept for days, which gives histamine time to form.
   risks:
     sulfites: Fresh sausages in Britain, Ireland and Australia are often preserved with sulfites.
     beef: The skin is often made from beef collagen.
@@ -64,6 +68,8 @@ beef sausage:
   roles: sausage
   made: { beef mince: 72, water: 15, rusk: 10, salt: 1.5, black pepper: 0.3 }
   often: { onion powder: 0.4, dextrose: 0.5, yeast extract: 0.2 }
+  estimates:
+    histamine: 2 Sausage meat is minced and then kept for days, which gives histamine time to form.
   risks:
     sulfites: Fresh sausages in Britain, Ireland and Australia are often preserved with sulfites.
     pork: The skin is often made from pig gut, and some recipes add pork fat.
@@ -78,6 +84,8 @@ chicken sausage:
   made: { chicken mince: 85, water: 12, salt: 1.5, black pepper: 0.2 }
   often: { rusk: 6, onion powder: 0.4, garlic powder: 0.2, potato starch: 1, dextrose: 0.5, yeast extract: 0.2 }
   rows: { bls: W223100, frida: 925 }
+  estimates:
+    histamine: 2 Sausage meat is minced and then kept for days, which gives histamine time to form.
   risks:
     sulfites: Fresh sausages in Britain, Ireland and Australia are often preserved with sulfites.
     pork: The skin is often made from pig gut, and some recipes add pork fat.
@@ -95,6 +103,8 @@ breakfast sausage:
   made: { pork mince: 94, water: 3, salt: 1.6, sage: 0.4, black pepper: 0.3 }
   often: { corn syrup: 1, chilli flakes: 0.2, MSG: 0.2 }
   rows: { nickel: pork-sausage-link-patty-pan-cooked }
+  estimates:
+    histamine: 2 Sausage meat is minced and then kept for days, which gives histamine time to form.
   risks:
     beef: The skin is often made from beef collagen.
     soy: A little soya protein is often added.
@@ -125,6 +135,8 @@ bratwurst:
   made: { pork mince: 88, water: 10, salt: 1.8, marjoram: 0.2, black pepper: 0.2, mace: 0.1 }
   often: { veal: 10, mustard powder: 0.2, onion powder: 0.3, milk powder: 1, dextrose: 0.3 }
   rows: { bls: W222600 }
+  estimates:
+    histamine: 2 Sausage meat is minced and then kept for days, which gives histamine time to form.
   risks:
     celery: Celery is often in the seasoning, or is used as a natural curing agent.
   tips:
@@ -224,6 +236,8 @@ merguez:
   roles: sausage
   made: { lamb mince: 55, beef mince: 38, paprika: 2, garlic: 1.5, salt: 1.7, cumin: 0.7, chilli powder: 0.6 }
   often: { dextrose: 0.5 }
+  estimates:
+    histamine: 2 Sausage meat is minced and then kept for days, which gives histamine time to form.
   risks:
     sulfites: Fresh sausages in Britain, Ireland and Australia are often preserved with sulfites.
 
@@ -281,6 +295,8 @@ white pudding:
   made: { pork: 30, oats: 28, water: 20, lard: 14, onion: 6, salt: 1.8, black pepper: 0.3 }
   often: { rusk: 8, suet: 10, potato starch: 2 }
   traits: [spoilsQuickly]
+  estimates:
+    fructans: 2 It is well seasoned with fresh or dried onion, which is rich in fructans.
   risks:
     sulfites: Fresh sausages in Britain, Ireland and Australia are often preserved with sulfites.
     soy: A little soya protein is often added.
@@ -291,6 +307,8 @@ haggis:
   roles: [cooked breakfast, sausage]
   made: { lamb: 35, lamb's liver: 15, oats: 20, suet: 15, onion: 8, water: 5, salt: 1.5, black pepper: 0.5, ground coriander: 0.3 }
   often: { pork liver: 8 }
+  estimates:
+    fructans: 2 It is well seasoned with fresh or dried onion, which is rich in fructans.
   tips:
     gluten: The oatmeal is rarely the gluten-free kind, and some makers add barley or rusk.
 
@@ -306,10 +324,11 @@ smoked ham:
   rows: { bls: W423000, frida: 1021 }
   risks:
     celery: Celery is often in the seasoning, or is used as a natural curing agent.
+    soy dairy: Re-formed ham is often bound with soya or milk protein.
 
 honey roast ham:
   id: 15025
-  also: [honey ham, glazed ham]
+  also: [honey ham, glazed ham, baked ham]
   portion: 50 g, 2 slices
   wiki: Ham
   roles: cold cut
@@ -318,6 +337,7 @@ honey roast ham:
   traits: [cured]
   risks:
     celery: Celery is often in the seasoning, or is used as a natural curing agent.
+    soy dairy: Re-formed ham is often bound with soya or milk protein.
 
 canned ham:
   id: 15026
@@ -330,6 +350,7 @@ canned ham:
   rows: { bls: W440000, frida: 666, oxalate: ham-canned-2023 = 5 oz }
   risks:
     soy: A little soya protein is often added.
+    dairy: A little milk protein is often added as a binder.
 
 Parma ham:
   id: 15027
@@ -480,8 +501,9 @@ saucisson:
   rows: { amines: [saucisson-industrial-fermented-sausage-1999, saucisson-traditional-fermented-sausage-1999] }
   risks:
     beef: The skin is often made from beef collagen.
+    treeNuts: Many kinds are studded with hazelnuts or walnuts.
   tips:
-    treeNuts: Some kinds are studded with hazelnuts or walnuts, and market stalls cut them all with one knife.
+    treeNuts: Market stalls cut plain and nut kinds with one knife.
 
 fuet:
   id: 15039
@@ -595,6 +617,7 @@ sliced turkey:
   risks:
     celery: Celery is often in the seasoning, or is used as a natural curing agent.
     dairy: A little milk protein is often added as a binder.
+    soy: A little soya protein is often added.
   tips:
     histamine: Roast a turkey breast yourself and freeze it in slices for a fresher sandwich filling.
 
@@ -671,12 +694,14 @@ brawn:
   often: { onion: 3, mustard seeds: 0.2, red pepper: 2 }
   traits: [cured]
   rows: { bls: W361000, frida: 989 }
+  estimates:
+    fructans: 1 It is usually simmered with onion, whose fructans pass into the jelly.
   risks:
     celery: Celery is often in the seasoning, or is used as a natural curing agent.
 
 gammon:
   id: 15054
-  also: [gammon steak, ham hock, bacon joint, ham steak, Kassler, baked ham]
+  also: [gammon steak, ham hock, bacon joint, ham steak, Kassler]
   portion: 130 g, 1 steak
   wiki: Gammon (meat)
   roles: [red meat, bacon]
@@ -847,3 +872,12 @@ smoked pork loin:
   rows: { bls: W443000, amines: pork-loin-lightly-dried-2021-0062 }
   risks:
     celery: Celery is often in the seasoning, or is used as a natural curing agent.
+
+breaded ham:
+  id: 15069
+  also: [crumbed ham]
+  portion: 50 g, 2 slices
+  wiki: Ham
+  roles: cold cut
+  made: { ham: 98, breadcrumbs: 2 }
+  often: { gelatine: 0.3, egg yolk: 0.3, paprika: 0.02 }

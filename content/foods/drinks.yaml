@@ -37,6 +37,8 @@ flavoured water:
   is: plant
   family: flavoured soft drinks
   rows: { bls: N0A1000 }
+  risks:
+    corn: Sweetened kinds often use fructose made from corn.
   tips:
     fructose: Sweetened kinds often use fructose or apple juice. Unsweetened kinds have neither.
 coffee:
@@ -124,6 +126,7 @@ barley coffee:
   rows: { bls: N500100 }
   estimates:
     fructans: 3 Barley holds fructans, and most blends add chicory root, which is very rich in them.
+    salicylate: 1 Barley is low in salicylate, but most blends add chicory, which brings some.
   risks:
     wheat: Some grain coffees are blended with wheat or spelt.
 dandelion coffee:
@@ -135,15 +138,17 @@ dandelion coffee:
   family: roasted grain and root brews
   estimates:
     fructans: 3 Dandelion root stores inulin, a fructan that dissolves into the cup.
+    lactose: 1 Instant granules are often bulked with lactose.
   risks:
     gluten: Instant blends often include roasted barley or rye, which hold gluten.
+    dairy: Instant granules are often bulked with lactose from milk.
   tips:
     fructans: A weak, briefly steeped cup holds much less.
-    lactose: Some instant granules are bulked with lactose, so choose the plain roasted root.
-    dairy: Some instant granules are bulked with lactose from milk, so choose the plain roasted root.
+    dairy: The plain roasted root has no milk.
+    lactose: Choose the plain roasted root.
 black tea:
   id: 24014
-  also: [tea, English breakfast tea, Assam tea, Darjeeling tea, Ceylon tea, decaf tea]
+  also: [tea, English breakfast tea, Assam tea, Darjeeling tea, Ceylon tea]
   portion: 240 g, 1 mug
   roles: tea
   is: plant
@@ -152,6 +157,7 @@ black tea:
   rows: { bls: N630000, frida: 115, nickel: tea-brewed-from-tea-bag, oxalate: tea-brewed-2023 = 8 x 173227/1 }
   estimates:
     fructans: 1 A weak cup is low in fructans, but a strong mug reaches a moderate amount.
+    oxalate: 2 Studies disagree, and several find a well-steeped mug of black tea high in oxalate.
   tips:
     fructans: Take the bag out early.
     oxalate: The longer it steeps, the more oxalate it holds. Milk binds some of it.
@@ -165,7 +171,7 @@ Earl Grey tea:
   traits: [daoInhibitor]
   estimates:
     fructans: 1 As with other black teas, a strong mug reaches a moderate amount of fructans.
-    salicylate: 3 Black tea is high in salicylate, and bergamot flavouring adds to it.
+    oxalate: 2 Studies disagree, and several find a well-steeped mug of black tea high in oxalate.
 green tea:
   id: 24016
   also: [sencha, jasmine tea, gunpowder tea, hojicha, genmaicha]
@@ -514,6 +520,8 @@ apricot juice:
   rows: { bls: F201600 }
   estimates:
     fructans: 1 Small amounts of fructans in apricots can add up over a glass.
+  risks:
+    corn: American nectars are often sweetened with corn syrup.
 peach nectar:
   id: 24048
   also: [peach juice]
@@ -562,10 +570,10 @@ cranberry juice:
   roles: juice
   is: plant
   family: berry and grape juices
-  rows: { usda: 171903, nickel: juice-cranberry-cocktail-bottled }
+  rows: { usda: 171903, nickel: juice-cranberry-cocktail-bottled, oxalate: juice-cranberry-cocktail-bottled-2023 = 6 x 171903/1 }
   estimates:
     fructans: 0 The usual drink is mostly water and sugar, and a glass is low in fructans.
-    oxalate: 0 The usual diluted drink holds little oxalate.
+    fructose: 1 Many brands add apple juice, grape juice or corn syrup, which can bring spare fructose.
   risks:
     corn: Some brands are sweetened with corn syrup.
   tips:
@@ -629,8 +637,12 @@ mango juice:
   is: plant
   family: tropical fruit juices
   rows: { bls: F516600 }
+  estimates:
+    sorbitol: 1 Mango holds little sorbitol, but many cartons are blended with apple juice, which is rich in it.
+  risks:
+    corn: American nectars are often sweetened with corn syrup.
   tips:
-    sorbitol: Many cartons are blended with apple juice, which is rich in sorbitol.
+    sorbitol: Check the ingredients for apple and pear.
 passion fruit juice:
   id: 24058
   also: [passion fruit nectar, maracuja juice]
@@ -640,6 +652,8 @@ passion fruit juice:
   is: plant
   family: tropical fruit juices
   rows: { bls: F508600 }
+  risks:
+    corn: American nectars are often sweetened with corn syrup.
 mixed fruit juice:
   id: 24059
   also: [fruit juice, multivitamin juice, tropical juice]
@@ -667,6 +681,8 @@ coconut water:
     histamine: 0 Fresh coconut water is not known as a source of histamine.
     salicylate: 1 Patient lists put coconut in the moderate salicylate group.
     oxalate: 1 Reports of oxalate in coconut water disagree widely, so go carefully.
+  risks:
+    sulfites: Canned kinds are often preserved with sulfites.
   tips:
     fodmap: A few mouthfuls are much easier than a whole carton.
 tomato juice:
@@ -754,7 +770,7 @@ cola:
   roles: soft drink
   is: plant
   family: flavoured soft drinks
-  rows: { bls: N330000, nickel: carbonated-beverage-cola-regular }
+  rows: { bls: N330000, nickel: carbonated-beverage-cola-regular, oxalate: cola-caffeinated-2023 = 12 x 174852/1 }
   estimates:
     salicylate: 1 Patient lists put cola in the moderate salicylate group.
     fructans: 1 Sugar-sweetened cola can hold small amounts of fructans, which add up over a can.
@@ -780,13 +796,13 @@ diet cola:
     fodmap: Its sweeteners are not FODMAPs, but bubbles and caffeine can still upset the gut.
 lemonade:
   id: 24069
-  also: [fizzy lemonade, lemon-lime soda, Sprite, 7Up]
+  also: [fizzy lemonade, lemon-lime soda, Sprite, 7Up, lemon soda]
   portion: 330 g, 1 can
   wiki: Lemon-lime soda
   roles: soft drink
   is: plant
   family: flavoured soft drinks
-  rows: { bls: N310400, nickel: carbonated-beverage-lemon-lime-regular }
+  rows: { bls: N310400, nickel: carbonated-beverage-lemon-lime-regular, oxalate: carbonated-beverage-with-sugar-without-caffeine-2023 = 12 x 173205/1 }
   estimates:
     fructose: 2 A can brings a lot of sugar, and some brands use syrups with more fructose than glucose.
   risks:
@@ -982,6 +998,7 @@ iced tea:
   rows: { bls: N019000 }
   estimates:
     fructans: 1 A large glass of strongly brewed black tea holds a moderate amount of fructans.
+    fructose: 2 A can brings a lot of sugar, and many brands use fructose or high-fructose corn syrup.
   risks:
     corn: Bottled kinds are often sweetened with corn syrup.
 energy drink:
@@ -1017,7 +1034,7 @@ sports drink:
   roles: soft drink
   is: plant
   family: flavoured soft drinks
-  rows: { bls: N259000, nickel: beverage-sports }
+  rows: { bls: N259000, nickel: beverage-sports, oxalate: gatorade-drink-fruit-flavored-2023 = 12 x 95320200/2 }
   risks:
     corn: Often made with dextrose, maltodextrin or syrup from corn.
   tips:
@@ -1177,8 +1194,8 @@ matcha latte:
   estimates:
     histamine: 2 It holds a full serving of green tea, which advice lists say slows the DAO enzyme.
     mastocytosis: 1 It holds a full serving of green tea, which advice lists say slows the DAO enzyme.
-    salicylate: 2 It holds a full serving of tea, which patient lists put in the high salicylate group.
     oxalate: 2 The whole tea leaf is drunk, so all of its oxalate comes with it.
+    salicylate: 3 It holds a full serving of tea, which patient lists put between high and very high for salicylate.
 turmeric latte:
   id: 24105
   also: [golden milk, haldi doodh]
@@ -1189,8 +1206,11 @@ turmeric latte:
   often: { honey: 3 }
   estimates:
     salicylate: 3 A mug holds a full teaspoon of spices that are very rich in salicylate.
+    oxalate: 3 Turmeric is very rich in soluble oxalate, and a mug holds about a teaspoon of it.
+  risks:
+    treeNuts: Cafés often make it with almond milk.
   tips:
-    treeNuts: Cafés may make it with almond milk, so ask which milk they use.
+    treeNuts: Ask which milk they use.
 bubble tea:
   id: 24106
   also: [boba, boba tea, pearl milk tea]
@@ -1234,7 +1254,7 @@ milkshake:
   roles: smoothie
   made: { milk: 76, cream: 11, sugar: 10, skimmed milk powder: 3, vanilla extract: 0.2 }
   often: { glucose syrup: 3, egg yolk: 1 }
-  rows: { frida: 1683 }
+  rows: { frida: 1683, nickel: milk-shake-vanilla-fast-food }
   tips:
     gluten: Malted and biscuit flavours hold gluten, and the same mixer is often used for all of them.
 chocolate milkshake:
@@ -1328,9 +1348,11 @@ green smoothie:
   made: { apple juice: 50, banana: 20, cucumber: 12, spinach: 10, kale: 4, kiwi fruit: 4 }
   often: { celery: 8 }
   rows: { bls: F034600 }
+  risks:
+    treeNuts: Juice bars often use almond milk as the base.
+    dairy: Juice bars often add yoghurt or whey protein.
   tips:
     oxalate: Make it with kale in place of spinach for far less oxalate.
-    treeNuts: Juice bars may use almond milk as the base, so ask first.
 banana smoothie:
   id: 24121
   also: [banana milkshake]
@@ -1357,7 +1379,35 @@ still lemonade:
   roles: [soft drink, juice]
   made: { water: 78, lemon juice: 12, sugar: 10 }
   often: { high-fructose corn syrup: 10 }
-  estimates:
-    oxalate: 1 Lemonade made from concentrate or whole lemons brings oxalate from the peel.
+  rows: { oxalate: lemonade-frozen-white-from-concentrate-water-added-2023 = 12 x 173217/1 }
   risks:
     sulfites: Bottled lemon juice, which is often used, is preserved with sulfites.
+  tips:
+    oxalate: The figure is for lemonade from frozen concentrate. Strained fresh juice holds far less.
+decaf tea:
+  id: 24124
+  like: black tea
+  also: [decaffeinated tea]
+  wiki: Decaffeination
+  estimates:
+    fructans: 1 As with other black teas, a strong mug reaches a moderate amount of fructans.
+    salicylate: 1 Decaffeinated tea is listed as much lower in salicylate than ordinary tea.
+    oxalate: 2 Taking out the caffeine leaves the oxalate, and a well-steeped mug can be high in it.
+oat latte:
+  id: 24125
+  also: [oat milk latte, oat flat white]
+  portion: 300 g, 1 tall glass
+  wiki: Latte
+  roles: [coffee, milky drink]
+  made: { oat milk: 85, espresso: 15 }
+  risks:
+    dairy: Cafés often use one jug or steam wand for dairy and plant milks.
+soya latte:
+  id: 24126
+  also: [soy latte, soy flat white]
+  portion: 300 g, 1 tall glass
+  wiki: Latte
+  roles: [coffee, milky drink]
+  made: { soya milk: 85, espresso: 15 }
+  risks:
+    dairy: Cafés often use one jug or steam wand for dairy and plant milks.

@@ -8,9 +8,11 @@ dark chocolate:
   rows: { bls: S570000, frida: 1022, oxalate: chocolate-dark-bar-2023 = 1.5 oz }
   risks:
     dairy: Some bars have added milk fat, and many pick up milk from shared machines.
+    treeNuts: Most chocolate is made beside tree nuts, and nearly every pack warns that it may contain them.
+    peanuts: Chocolate is often made beside peanuts, and many packs warn that it may contain them.
   tips:
-    treeNuts peanuts: Often made beside nuts and peanuts. Look for a "may contain" warning, or ask.
     nickel oxalate: The higher the cocoa share, the more nickel and oxalate. White chocolate has very little of either.
+    treeNuts peanuts: Look for a brand made in a factory that handles no nuts or peanuts.
 
 milk chocolate:
   id: 23002
@@ -20,9 +22,12 @@ milk chocolate:
   made: { sugar: 46, cocoa butter: 24, milk powder: 23, cocoa powder: 7 }
   often: { soya lecithin: 0.5, whey powder: 3 }
   rows: { bls: S530000, frida: 675, nickel: candy-bar-milk-chocolate-plain, oxalate: candies-milk-chocolate-2023 = 1.5 oz }
+  risks:
+    treeNuts: Most chocolate is made beside tree nuts, and nearly every pack warns that it may contain them.
+    peanuts: Chocolate is often made beside peanuts, and many packs warn that it may contain them.
   tips:
-    treeNuts peanuts: Often made beside nuts and peanuts. Look for a "may contain" warning, or ask.
     lactose: Dark chocolate holds far less lactose.
+    treeNuts peanuts: Look for a brand made in a factory that handles no nuts or peanuts.
 
 white chocolate:
   id: 23003
@@ -32,9 +37,12 @@ white chocolate:
   made: { sugar: 45, cocoa butter: 29, milk powder: 26 }
   often: { soya lecithin: 0.5, vanilla extract: 0.1, whey powder: 4 }
   rows: { bls: S580000 }
+  risks:
+    treeNuts: Most chocolate is made beside tree nuts, and nearly every pack warns that it may contain them.
+    peanuts: Chocolate is often made beside peanuts, and many packs warn that it may contain them.
   tips:
-    treeNuts peanuts: Often made beside nuts and peanuts. Look for a "may contain" warning, or ask.
     lactose: It is rich in milk powder, so keep to a square or two.
+    treeNuts peanuts: Look for a brand made in a factory that handles no nuts or peanuts.
 
 extra dark chocolate:
   id: 23004
@@ -46,8 +54,10 @@ extra dark chocolate:
   often: { soya lecithin: 0.3, vanilla extract: 0.1 }
   risks:
     dairy: Many bars pick up milk from shared machines.
+    treeNuts: Most chocolate is made beside tree nuts, and nearly every pack warns that it may contain them.
+    peanuts: Chocolate is often made beside peanuts, and many packs warn that it may contain them.
   tips:
-    treeNuts peanuts: Often made beside nuts and peanuts. Look for a "may contain" warning, or ask.
+    treeNuts peanuts: Look for a brand made in a factory that handles no nuts or peanuts.
 
 hazelnut chocolate:
   id: 23005
@@ -83,6 +93,9 @@ sugar-free chocolate:
   roles: chocolate
   made: { maltitol: 44, cocoa butter: 35, cocoa powder: 21 }
   often: { milk powder: 18, inulin: 8, soya lecithin: 0.5 }
+  risks:
+    treeNuts: Most chocolate is made beside tree nuts, and nearly every pack warns that it may contain them.
+    peanuts: Chocolate is often made beside peanuts, and many packs warn that it may contain them.
   tips:
     fodmap sorbitol: Sweeteners such as sorbitol, maltitol and isomalt add up over the day, so count every piece.
 
@@ -139,8 +152,6 @@ chocolate wafer bar:
   made: { milk chocolate: 67, wheat flour: 16, sugar: 10, palm oil: 7 }
   often: { soya lecithin: 0.3, yeast: 0.1, barley malt extract: 0.3 }
   rows: { bls: S581500 }
-  tips:
-    treeNuts peanuts: Often made beside nuts and peanuts. Look for a "may contain" warning, or ask.
 
 caramel biscuit bar:
   id: 23014
@@ -178,8 +189,6 @@ sugar-coated chocolate:
   made: { milk chocolate: 68, sugar: 30, rice starch: 1, food colouring: 0.2 }
   often: { wheat flour: 2, cornflour: 1, glucose syrup: 1 }
   rows: { bls: S464000 }
-  tips:
-    treeNuts peanuts: Often made beside nuts and peanuts. Look for a "may contain" warning, or ask.
 
 peanut butter cup:
   id: 23018
@@ -195,7 +204,6 @@ chocolate raisins:
   roles: chocolate
   made: { milk chocolate: 58, raisins: 42 }
   often: { glucose syrup: 1 }
-  rows: { bls: S694000 }
 
 chocolate peanuts:
   id: 23020
@@ -228,12 +236,14 @@ liqueur chocolates:
 
 toffee:
   id: 23023
-  also: [caramels, soft caramel, butterscotch, chocolate eclair sweets]
+  also: [caramels, soft caramel, butterscotch]
   portion: 30 g, 4 toffees
   roles: sweets
   made: { glucose syrup: 38, sugar: 28, condensed milk: 22, butter: 12, salt: 0.4 }
   often: { soya lecithin: 0.4, palm oil: 8 }
   rows: { bls: S331000, frida: 1008 }
+  risks:
+    treeNuts peanuts: Often made beside tree nuts and peanuts, and many packs warn that it may contain them.
   tips:
     lactose: It is made with condensed milk. Boiled fruit sweets have no lactose.
 
@@ -244,6 +254,8 @@ fudge:
   roles: sweets
   made: { sugar: 58, condensed milk: 24, butter: 10, glucose syrup: 10 }
   often: { vanilla extract: 0.3, soya lecithin: 0.3 }
+  risks:
+    treeNuts peanuts: Often made beside tree nuts and peanuts, and many packs warn that it may contain them.
 
 honeycomb toffee:
   id: 23025
@@ -262,6 +274,10 @@ peanut brittle:
   made: { sugar: 45, peanuts: 40, glucose syrup: 15 }
   often: { butter: 3 }
   rows: { bls: S492000 }
+  estimates:
+    nickel: 1 Peanuts gather nickel, and surveys differ widely on how much.
+  risks:
+    treeNuts: Usually packed beside tree nuts, and most packs carry a warning for them.
 
 sesame snaps:
   id: 23027
@@ -272,6 +288,8 @@ sesame snaps:
   made: { sesame seeds: 50, glucose syrup: 32, sugar: 18 }
   often: { honey: 10 }
   rows: { bls: S491000 }
+  risks:
+    treeNuts peanuts: Often made beside tree nuts and peanuts, and many packs warn that it may contain them.
 
 sugared almonds:
   id: 23028
@@ -280,8 +298,10 @@ sugared almonds:
   wiki: Dragée
   roles: sweets
   made: { sugar: 52, almonds: 47, rice starch: 1 }
-  often: { food colouring: 0.1, cornflour: 1 }
+  often: { food colouring: 0.1, cornflour: 1, wheat starch: 1, egg white: 1 }
   rows: { bls: S465000 }
+  risks:
+    peanuts: Often made beside peanuts, and many packs carry a warning for them.
 
 nut brittle:
   id: 23029
@@ -292,6 +312,8 @@ nut brittle:
   made: { sugar: 65, hazelnuts: 35 }
   often: { pecans: 25, butter: 5, glucose syrup: 5 }
   rows: { bls: S493000 }
+  risks:
+    peanuts: Often made beside peanuts, and many packs carry a warning for them.
 
 boiled sweets:
   id: 23030
@@ -309,7 +331,7 @@ boiled sweets:
 
 gummy sweets:
   id: 23031
-  also: [gummy bears, wine gums, fruit gums, jelly babies, gummies, fruit pastilles, Haribo]
+  also: [gummy bears, wine gums, fruit gums, jelly babies, gummies, fruit pastilles, Haribo, fizzy sweets, jelly snakes]
   portion: 30 g, 1 small handful
   wiki: Gummy candy
   roles: sweets
@@ -357,7 +379,7 @@ fruit chews:
 
 sherbet sweets:
   id: 23035
-  also: [sherbet powder, fizzy sweets]
+  also: [sherbet powder]
   portion: 15 g, 1 small pack
   wiki: Sherbet (powder)
   roles: sweets
@@ -437,6 +459,8 @@ turrón:
   roles: sweets
   made: { almonds: 62, honey: 18, sugar: 18, egg white: 2 }
   often: { glucose syrup: 5, potato starch: 0.5, wheat starch: 0.5 }
+  risks:
+    peanuts: Often made beside peanuts, and many packs carry a warning for them.
 
 halva:
   id: 23043
@@ -444,7 +468,9 @@ halva:
   portion: 30 g, 1 slice
   roles: sweets
   made: { tahini: 55, sugar: 35, glucose syrup: 10 }
-  often: { pistachios: 4, egg white: 0.5 }
+  often: { pistachios: 4, egg white: 0.5, honey: 1.5 }
+  risks:
+    peanuts: Often made beside peanuts, and many packs carry a warning for them.
   tips:
     treeNuts: Plain and pistachio halva are often cut with the same knife.
 
@@ -523,7 +549,7 @@ sugar-free gummy sweets:
 
 mint sweets:
   id: 23051
-  also: [mint imperials, breath mints, extra strong mints, candy cane, Polo mints]
+  also: [mint imperials, extra strong mints, candy cane, Polo mints]
   portion: 6 g, 3 mints
   wiki: Mint (candy)
   roles: mints and gum
@@ -536,6 +562,7 @@ mint sweets:
 
 sugar-free mints:
   id: 23052
+  also: [breath mints]
   portion: 4 g, 4 mints
   wiki: Mint (candy)
   roles: mints and gum
@@ -552,6 +579,7 @@ chewing gum:
   portion: 3 g, 2 pieces
   roles: mints and gum
   is: synthetic
+  rows: { fodmap: sugarless-chewing-gum }
   estimates:
     salicylate: 3 Patient lists put chewing gum of every flavour in the highest group for salicylate.
     fructans galactans: 0 Gum base and its sweeteners hold no fructans or galactans.
@@ -678,8 +706,11 @@ stacking crisps:
   wiki: Pringles
   roles: crisps
   made: { potato flakes: 45, sunflower oil: 31, rice flour: 8, wheat starch: 7, maize flour: 6, maltodextrin: 2, salt: 1.3 }
+  risks:
+    dairy: Plain ones have no milk, but most other flavours do.
   tips:
     gluten wheat: They are pressed from a dough that usually holds wheat, unlike sliced crisps.
+    fructans: Most flavours other than plain hold onion or garlic powder.
 
 potato rings:
   id: 23064
@@ -760,6 +791,8 @@ cheese tortilla chips:
   roles: crisps
   made: { tortilla chips: 92, whey powder: 2.5, Cheddar: 1.9, onion powder: 0.7, garlic powder: 0.4, paprika: 0.4, MSG: 0.5 }
   often: { wheat flour: 1, yeast extract: 0.3 }
+  risks:
+    soy: The flavouring often holds a little soya protein.
 
 cheese puffs:
   id: 23073
@@ -768,6 +801,8 @@ cheese puffs:
   roles: crisps
   made: { cornmeal: 55, sunflower oil: 32, whey powder: 7, Cheddar: 4, salt: 1.5 }
   often: { yeast extract: 0.5, MSG: 0.4, paprika: 0.2, wheat flour: 1, onion powder: 0.3 }
+  risks:
+    soy: The flavouring often holds a little soya protein.
 
 peanut puffs:
   id: 23074
@@ -817,6 +852,8 @@ pitta chips:
   roles: crisps
   made: { wheat flour: 82, sunflower oil: 16, salt: 1.8, yeast: 1 }
   often: { barley malt extract: 0.5, garlic powder: 0.3 }
+  risks:
+    sesame: Seeded kinds hold sesame, and plain ones often carry a warning for it.
 
 popcorn:
   id: 23079
@@ -824,7 +861,7 @@ popcorn:
   portion: 25 g, 3 cups
   roles: [savoury snack, crisps]
   is: corn
-  rows: { bls: C518000 }
+  rows: { bls: C518000, oxalate: popcorn-air-popped-2023 = 3 x 167959/1 }
   estimates:
     fructose: 0 Dried maize holds little free fructose.
     sorbitol mannitol: 0 Unlike sweetcorn, popcorn tests low in sugar alcohols.
@@ -874,8 +911,8 @@ pretzel sticks:
   made: { wheat flour: 92, vegetable oil: 5, salt: 3, yeast: 1 }
   often: { barley malt extract: 1.5, corn syrup: 1 }
   rows: { bls: D064000, nickel: pretzels-hard-salted, oxalate: pretzels-plain-hard-salted-2023 = 1.5 oz }
-  tips:
-    sesame: Many brands share a line with sesame snacks, so check the warning.
+  risks:
+    sesame: Many brands share a line with sesame snacks and carry a warning for it.
 
 Bombay mix:
   id: 23084
@@ -940,6 +977,8 @@ dry-roasted peanuts:
   roles: savoury snack
   made: { peanuts: 96, salt: 1.5 }
   often: { yeast extract: 0.5, onion powder: 0.3, garlic powder: 0.2, paprika: 0.2, celery seed: 0.1, cornflour: 1, wheat starch: 0.5 }
+  risks:
+    treeNuts: Usually packed beside tree nuts, and most packs carry a warning for them.
   tips:
     celery fructans: The coating often holds celery, onion or garlic. Plain salted peanuts have none.
 
@@ -960,6 +999,8 @@ coated peanuts:
   roles: savoury snack
   made: { peanuts: 52, wheat flour: 27, cornflour: 10, sugar: 6, vegetable oil: 3, salt: 1.5 }
   often: { soy sauce: 2, paprika: 0.5, onion powder: 0.4, yeast extract: 0.3 }
+  risks:
+    treeNuts: Usually packed beside tree nuts, and most packs carry a warning for them.
 
 trail mix:
   id: 23093
@@ -1026,6 +1067,8 @@ seed bar:
   roles: snack bar
   made: { sunflower seeds: 28, pumpkin seeds: 22, sesame seeds: 20, glucose syrup: 20, sugar: 10 }
   often: { honey: 8, oats: 10 }
+  risks:
+    treeNuts peanuts: Often made beside tree nuts and peanuts, and many packs warn that it may contain them.
 
 fruit-filled cereal bar:
   id: 23100
@@ -1055,3 +1098,5 @@ yoghurt raisins:
   roles: snack bar
   made: { raisins: 40, sugar: 30, palm oil: 19, whey powder: 7, skimmed milk powder: 4 }
   often: { soya lecithin: 0.4, wheat flour: 1.5, glucose syrup: 1 }
+  risks:
+    treeNuts peanuts: Often made beside tree nuts and peanuts, and many packs warn that it may contain them.
