@@ -19,7 +19,7 @@ traces:
    on a line, on a production line, same line, same production line, that also handles, which also handles,
    that also processes, which also processes, that handles, which handles, that processes, that also uses,
    cross-contamination, cross-contact, may have come into contact, may come into contact, may come in contact,
-   not suitable for, unsuitable for, cannot guarantee, cannot be guaranteed]
+   not suitable for, unsuitable for, may contain other allergens including]
 lessThan: [less than, or less, not more than, no more than, under]
 joiner: [and, or, nor, with, plus, and/or]
 freeFrom: [free from, free of, does not contain, do not contain, contains no, made without]
@@ -29,93 +29,102 @@ free: [free]
 # Words that change no rating. None may stand for an ingredient on its own.
 filler: [
   # Small words
-  of, the, following, each, one or more, a, an, as, to, in, for, from, on, at, by, into, is, are, be, been, has, have, was, it, this,
-  that, these, which, where, when, we, our, us, you, your, all, any, some, other, also, only, both, than, more, most, per, but, if, not,
-  may, can, will, such as, including, includes, incl, using, used, use, due to, because, derived, obtained, sourced, source, origin, based,
-  consisting, consists, comprising, equivalent, total, content, approximately, approx, about, around, over, actual, found, hint, dash, pinch, splash, touch,
-  nothing else, average, typical, minimum, min, maximum, max,
-  at least, up to, one, two, three, four, five, half, part, partly, partially, fully, semi, non, pre, very, extra, super, ultra,
-  high, low, medium, less, lightly, slightly, finely, freshly, coarsely, thinly, gently, highly, mildly, totally, naturally, artificially, specially, double, triple,
+  of, the, following, each, one or more, a, an, as, to, in, for, from, on, at, by, into, is, are, be, been, has, have, was, it,
+  this, that, these, which, where, when, we, our, us, you, your, all, any, some, other, also, only, both, than, more, most, per,
+  but, if, may, can, will, such as, including, includes, incl, using, used, use, due to, because, derived, obtained, sourced,
+  source, origin, based, consisting, consists, comprising, corresponding, equivalent, total, content, approximately, approx,
+  about, around, over, actual, found, hint, dash, pinch, splash, touch, nothing else, average, typical, minimum, min, maximum,
+  max, at least, up to, one, two, three, four, five, half, part, partly, partially, fully, semi, non, pre, very, extra, super,
+  ultra, high, low, medium, less, lightly, slightly, finely, freshly, coarsely, thinly, gently, highly, mildly, totally,
+  naturally, artificially, specially, double, triple,
   # The letters of "vitamins A, C and D" and "L. casei"
-  b, c, d, e, k, l, s, dl, subsp, ssp, spp,
+  b, c, d, e, k, l, s, dl, mono, subsp, ssp, spp,
   # Quality and farming
-  organic, organically, natural, artificial, synthetic, nature-identical, pure, real, fresh, added, edible, food, food grade, grade, grade A,
-  quality, premium, select, selected, finest, superior, fancy, traditional, classic, original, authentic, regular, standard, common, plain,
-  style, type, variety, assorted, various, mixed, blend, blended, mix, mixture, wild, cultivated, grown, farmed, farm, reared, raised, caught,
-  line-caught, pole and line, harvested, picked, hand, free range, barn-laid, barn, cage-free, free-run, outdoor-bred, grass-fed, grain-fed,
-  corn-fed, pasture-raised, sustainable, sustainably, responsibly, ethically, vegan, vegetarian, plant-based, non-dairy, kosher, halal,
-  pareve, vegetable origin, vegetable source, plant origin, plant source, plant-derived, vegetable-derived, vegetable-based, from plants,
-  non-animal, microbial, live, active, inactive, essential, dietary, nutrients, cow, ewe, hen,
+  organic, organically, natural, artificial, synthetic, nature-identical, pure, real, fresh, added, edible, food, food grade,
+  grade, grade A, quality, premium, select, selected, finest, superior, fancy, traditional, classic, original, authentic, regular,
+  standard, common, plain, style, type, variety, assorted, various, mixed, blend, blended, mix, mixture, wild, cultivated, grown,
+  farmed, farm, reared, raised, caught, line-caught, pole and line, harvested, picked, hand, free range, barn-laid, barn,
+  cage-free, free-run, outdoor-bred, grass-fed, grain-fed, corn-fed, pasture-raised, sustainable, sustainably, responsibly,
+  ethically, vegan, vegetarian, plant-based, non-dairy, kosher, halal, pareve, vegetable origin, vegetable source, plant origin,
+  plant source, plant-derived, vegetable-derived, vegetable-based, from plants, non-animal, microbial, live, active, inactive,
+  essential, dietary, nutrients, nutritive, proprietary, cow, ewe,
   # Preparation
-  raw, cooked, uncooked, precooked, baked, boiled, parboiled, steamed, blanched, poached, braised, stewed, roasted, roast, dry-roasted,
-  fire-roasted, oven, toasted, grilled, chargrilled, charred, seared, fried, deep-fried, pan-fried, frying, sautéed, cooking, baking,
-  caramelised, browned, melted, heated, heat-treated, treated, untreated, pasteurised, unpasteurised, thermised, homogenised,
-  unhomogenised, sterilised, UHT, standardised, chilled, refrigerated, frozen, quick-frozen, defrosted, thawed, previously, dried, dry,
-  air-dried, sun-dried, freeze-dried, spray-dried, dehydrated, desiccated, evaporated, condensed, rehydrated, hydrated, reconstituted,
-  anhydrous, monohydrate, concentrated, concentrate, not from concentrate, diluted, dissolved, filtered, unfiltered, microfiltered,
-  purified, reverse osmosis, distilled, clarified, strained, sieved, sifted, drained, washed, rinsed, soaked, brewed, steeped, infused,
-  carbonated, sparkling, still, refined, unrefined, deodorised, bleached, unbleached, unbromated, bromated, enriched, unenriched, fortified,
-  iodised, hydrogenated, unhydrogenated, hardened, interesterified, fractionated, rendered, pressed, cold-pressed, expeller-pressed,
-  cold, squeezed, extracted, virgin, high-oleic, mid-oleic, modified, unmodified, native, pregelatinised, gelatinised, dextrinated,
-  stabilised, emulsified, thickened, acidified, demineralised, deionised, decaffeinated, devitalised, defatted, degerminated, degermed, alkalised,
-  processed with alkali, treated with alkali, Dutched, processed, prepared, made, produced, manufactured, instant, quick, soluble,
-  insoluble, textured, texturised, extruded, expanded, puffed, popped, rolled, flaked, kibbled, cracked, milled, stoneground, ground,
-  pearled, polished, crushed, chopped, diced, sliced, cubed, cut, minced, grated, shredded, shaved, slivered, nibbed, crumbled, mashed,
-  puréed, pulped, comminuted, powdered, granulated, micronised, encapsulated, whipped, churned, beaten, halved, quartered, split, broken,
-  peeled, unpeeled, skinned, skinless, skin-on, boneless, bone-in, deboned, filleted, trimmed, pulled, formed, reformed, mechanically separated,
-  mechanically deboned, pitted, stoned, destoned, cored, seedless, deseeded, shelled, unshelled, hulled, unhulled, dehulled, husked,
-  deveined, sprouted, germinated, activated, isolated, exhausted, spent, salted, unsalted, unsweetened, unsmoked, unsulfured, unflavoured,
-  unwaxed, skimmed, skim, reduced, reduced-fat, fat-reduced, low-fat, lower-fat, full-fat, half-fat, medium-fat, nonfat, low-moisture,
-  low-sodium, reduced-sodium, lean, light, lite, dusting, dusted, filled into, topped, finished, rectified, vine-ripened, sun-ripened,
+  raw, cooked, uncooked, precooked, baked, boiled, parboiled, steamed, blanched, poached, braised, stewed, roasted, roast,
+  dry-roasted, fire-roasted, flame, oven, toasted, grilled, chargrilled, charred, seared, fried, deep-fried, pan-fried, frying,
+  sautéed, cooking, baking, caramelised, browned, melted, heated, heat-treated, treated, untreated, pasteurised, unpasteurised,
+  thermised, homogenised, unhomogenised, sterilised, UHT, standardised, chilled, refrigerated, frozen, quick-frozen, defrosted,
+  thawed, previously, dried, dry, air-dried, sun-dried, freeze-dried, spray-dried, dehydrated, desiccated, evaporated, condensed,
+  rehydrated, hydrated, reconstituted, anhydrous, monohydrate, concentrated, concentrate, not from concentrate, diluted,
+  dissolved, filtered, unfiltered, microfiltered, purified, reverse osmosis, distilled, clarified, strained, sieved, sifted,
+  drained, washed, rinsed, soaked, brewed, steeped, infused, carbonated, sparkling, still, refined, unrefined, deodorised,
+  bleached, unbleached, unbromated, bromated, enriched, unenriched, fortified, iodised, hydrogenated, unhydrogenated, hardened,
+  interesterified, fractionated, rendered, pressed, cold-pressed, expeller-pressed, cold, squeezed, extracted, virgin, high-oleic,
+  mid-oleic, modified, unmodified, native, pregelatinised, gelatinised, dextrinated, stabilised, emulsified, thickened, acidified,
+  demineralised, deionised, decaffeinated, devitalised, defatted, degerminated, degermed, alkalised, processed with alkali,
+  treated with alkali, Dutched, processed, prepared, made, produced, manufactured, instant, quick, soluble, insoluble, textured,
+  texturised, extruded, expanded, puffed, popped, rolled, flaked, kibbled, cracked, milled, stoneground, ground, pearled,
+  polished, crushed, chopped, diced, sliced, cubed, cut, minced, grated, shredded, shaved, slivered, nibbed, crumbled, mashed,
+  puréed, pulped, comminuted, powdered, granulated, micronised, encapsulated, whipped, churned, beaten, halved, quartered, split,
+  broken, peeled, unpeeled, skinned, skinless, skin-on, boneless, bone-in, deboned, filleted, trimmed, pulled, formed, reformed,
+  mechanically separated, mechanically deboned, pitted, stoned, destoned, cored, seedless, deseeded, shelled, unshelled, hulled,
+  unhulled, dehulled, husked, deveined, sprouted, germinated, activated, isolated, exhausted, spent, salted, unsalted,
+  unsweetened, unsmoked, unsulfured, unflavoured, unwaxed, skimmed, skim, reduced, reduced-fat, fat-reduced, low-fat, lower-fat,
+  full-fat, half-fat, medium-fat, nonfat, low-moisture, low-sodium, reduced-sodium, lean, light, lite, dusting, dusted,
+  filled into, topped, finished, rectified, vine-ripened, sun-ripened,
   # Form
-  whole, wholegrain, round, flat, shoots, tuber, pomace,
-  powder, extract, extractives, oleoresin, isolate, purée, pulp, flakes, pieces, bits, chunks, cubes, dice, slices, strips,
-  segments, florets, spears, rings, shreds, shavings, curls, granules, crystals, crystalline, pearls, drops, nibs, sticks,
-  solids, liquid, fluid, solution, infusion, fraction, leaf, stalk, stem, root, bark, pod, kernel, husk, hull, peel, zest, rind, skin,
-  flesh, cells, petals, blossom, flower, buds, tips, fine, coarse, thick, thin, smooth, crunchy, crispy, soft, firm, hard, tender,
-  large, small, mini, baby, jumbo, giant, long, short, long-grain, medium-grain, short-grain, young, ripe, waxy, sweet, sour, bitter, mild,
-  strong, sharp, hot, rich, heavy, winter, spring, summer,
+  whole, wholegrain, round, flat, shoots, tuber, pomace, powder, extract, extractives, oleoresin, isolate, purée, pulp, flakes,
+  pieces, bits, chunks, cubes, dice, slices, strips, segments, florets, spears, rings, shreds, shavings, curls, granules,
+  crystals, crystalline, pearls, drops, nibs, sticks, solids, liquid, fluid, solution, infusion, fraction, leaf, stalk, stem,
+  root, bark, pod, kernel, husk, hull, peel, zest, rind, skin, flesh, cells, petals, blossom, flower, buds, tips, fine, coarse,
+  thick, thin, smooth, crunchy, crispy, soft, firm, hard, tender, large, small, mini, baby, jumbo, giant, long, short, long-grain,
+  medium-grain, short-grain, young, ripe, waxy, sour, bitter, mild, strong, sharp, hot, rich, heavy, winter, spring,
+  summer,
   # Colours and places
-  white, black, red, green, yellow, brown, blue, purple, pink, golden, dark, pale, blonde, ruby, amber, grey,
-  British, English, Scottish, Welsh, Irish, Cornish, West Country, American, Canadian, Australian, New Zealand, European, French, Italian,
-  Sicilian, Spanish, Greek, Belgian, Dutch, German, Swiss, Norwegian, Icelandic, Turkish, Moroccan, Egyptian, African, Madagascan,
-  Madagascar, Indian, Ceylon, Thai, Chinese, Japanese, Korean, Vietnamese, Asian, Mexican, Peruvian, Colombian, Brazilian, Chilean,
-  Californian, California, Florida, Alaskan, Alaska, Atlantic, Pacific, Mediterranean, Himalayan, Valencia, Alphonso, Modena, UK, EU, USA,
-  United Kingdom, Great Britain, Britain, England, Scotland, Wales, Ireland, United States, Canada, Australia, France, Italy, Spain, Greece,
-  Belgium, Netherlands, Germany, Switzerland, Denmark, Poland, China, India, Thailand, Vietnam, Mexico, product of Turkey, produce of Turkey,
-  product of Chile, product of Brazil, north, south, east, west, northern, southern, ocean, sea, mountain, garden, local, imported, country,
-  oak, beech, beechwood, hickory, applewood, mesquite, hardwood, wood,
+  white, black, red, yellow, brown, blue, purple, pink, golden, dark, pale, blonde, ruby, amber, grey, British, English,
+  Scottish, Welsh, Irish, Cornish, West Country, American, Canadian, Australian, New Zealand, European, French, Italian, Sicilian,
+  Spanish, Greek, Belgian, Dutch, German, Swiss, Norwegian, Icelandic, Turkish, Moroccan, Egyptian, African, Madagascan,
+  Madagascar, Indian, Ceylon, Thai, Chinese, Japanese, Korean, Vietnamese, Asian, Mexican, Peruvian, Colombian, Brazilian,
+  Chilean, Californian, California, Florida, Alaskan, Alaska, Atlantic, Pacific, Mediterranean, Himalayan, Valencia, Alphonso,
+  Modena, di Modena, UK, EU, USA, United Kingdom, Great Britain, Britain, England, Scotland, Wales, Ireland, United States,
+  Canada, Australia, France, Italy, Spain, Greece, Belgium, Netherlands, Germany, Switzerland, Denmark, Poland, China, India,
+  Thailand, Vietnam, Mexico, product of Turkey, produce of Turkey, product of Chile, product of Brazil, north, south, east, west,
+  northern, southern, ocean, sea, mountain, garden, local, imported, country, oak, beech, beechwood, hickory, applewood, mesquite,
+  hardwood, wood,
   # Allergen advice that names no allergen of this product
-  for allergens, for allergen information, for allergy advice, including cereals containing gluten, for allergens including cereals containing gluten,
-  other allergens, other allergens including, see ingredients, see ingredient list, see ingredients in bold, see highlighted ingredients,
-  see underlined ingredients, see capitalised ingredients, see the ingredients, ingredients in bold, allergens in bold, allergens are,
-  see, bold, capitals, highlighted, underlined, listed, shown, marked, indicated, above, below, allergy, allergic, intolerance, sufferers,
-  people, persons, those, anyone, someone, customers, consumers, individuals, manufacturing, methods, handles, handled, handling, process,
+  for allergens, for allergen information, for allergy advice, including cereals containing gluten,
+  for allergens including cereals containing gluten, other allergens including, see ingredients,
+  see ingredient list, see ingredients in bold, see highlighted ingredients, see underlined ingredients,
+  see capitalised ingredients, see the ingredients, ingredients in bold, allergens in bold, allergens are, see, bold, capitals,
+  highlighted, underlined, listed, shown, marked, indicated, above, below, allergy, allergic, intolerance, sufferers, people,
+  persons, those, anyone, someone, customers, consumers, individuals, manufacturing, facility, factory, methods, handles, handled, handling, process,
   present, warning, caution, advice, information, note, please,
   # Why something is there
-  to preserve freshness, to maintain freshness, to retain freshness, to protect freshness, freshness, to protect flavour, to preserve flavour,
-  to maintain flavour, to help protect flavour, to protect taste, to protect quality, to protect colour, to preserve colour, to maintain colour,
-  to retain colour, to promote colour retention, colour retention, to prevent caking, prevents caking, to prevent sticking, to prevent browning,
-  to prevent foaming, to retard spoilage, to prevent spoilage, to inhibit mould, to inhibit mold,
-  to inhibit mould growth, to inhibit mold growth, ice glaze, water glaze, protective, acidity, for flavour, for tartness, tartness, taste,
-  texture, consistency, moisture, to preserve, protects, maintain, retain, prevent, promote, improve, enhance, help, provides, adds,
+  to preserve freshness, to maintain freshness, to retain freshness, to protect freshness, freshness, to protect flavour,
+  to preserve flavour, to maintain flavour, to help protect flavour, to protect taste, to protect quality, to protect colour,
+  to preserve colour, to maintain colour, to retain colour, to promote colour retention, colour retention, to prevent caking,
+  prevents caking, to prevent sticking, to prevent browning, to prevent foaming, to retard spoilage, to prevent spoilage,
+  to inhibit mould, to inhibit mold, to inhibit mould growth, to inhibit mold growth, ice glaze, water glaze, protective, acidity,
+  for flavour, for tartness, tartness, taste, texture, consistency, moisture, to preserve, protects, maintain, retain, prevent,
+  promote, improve, enhance, help, provides, adds,
   # Certificates and small print
-  certified, Rainforest Alliance, Rainforest Alliance certified, Fairtrade, fair trade certified, fairly traded, UTZ, RSPO, MSC, ASC, USDA,
-  Soil Association, PDO, PGI, DOP, IGP, AOP, mass balance, find out more at, organic ingredients, certified organic ingredients,
-  natural ingredients, artificial ingredients, Fairtrade ingredients, imported ingredients, Australian ingredients, agricultural ingredients,
-  agriculture, farming, denotes, indicates, GMO, GM, genetically modified, genetically engineered, bioengineered,
-  contains a bioengineered food ingredient, contains bioengineered food ingredients, rBST, rBGH, hormones, antibiotics,
-  in varying proportions, in variable proportions, varying, proportions, vary, amount, adds a trivial amount of fat,
-  adds a trivial amount of sugar, adds a negligible amount of fat, adds a negligible amount of sugar, trivial, negligible,
-  dietarily insignificant, cholesterol, cocoa solids minimum, minimum cocoa solids, in addition to, naturally occurring,
-  contains naturally occurring sugars, contains a source of phenylalanine, contains phenylalanine, phenylketonurics,
+  certified, Rainforest Alliance, Rainforest Alliance certified, Fairtrade, fair trade certified, fairly traded, UTZ, RSPO, MSC,
+  ASC, USDA, Soil Association, PDO, PGI, DOP, IGP, AOP, mass balance, find out more at, organic ingredients,
+  certified organic ingredients, natural ingredients, artificial ingredients, Fairtrade ingredients, imported ingredients,
+  Australian ingredients, agricultural ingredients, agriculture, farming, denotes, indicates, GMO, GM, genetically modified,
+  genetically engineered, bioengineered, contains a bioengineered food ingredient, contains bioengineered food ingredients, rBST,
+  rBGH, hormones, antibiotics, in varying proportions, in variable proportions, varying, proportions, vary, amount,
+  adds a trivial amount of fat, adds a trivial amount of sugar, adds a negligible amount of fat,
+  adds a negligible amount of sugar, trivial, negligible, dietarily insignificant, cholesterol, cocoa solids minimum,
+  minimum cocoa solids, in addition to, naturally occurring, contains naturally occurring sugars,
+  contains a source of phenylalanine, contains phenylalanine, phenylketonurics,
   excessive consumption may produce laxative effects, excess consumption may have a laxative effect,
-  excessive consumption may have a laxative effect, suitable, suitable for coeliacs, freezing, home freezing, not suitable for children,
-  packaged in a protective atmosphere, protective atmosphere, modified atmosphere, packed, packaged, pack, vacuum, bottled, product, produce,
-  serving, weight, net, volume, best before, best before date, use by date, keep, store, cool, place, once opened, after opening, refrigerate,
-  shake well, away from direct sunlight, although every care has been taken to remove bones, although every care has been taken to remove all bones,
-  although, every care, every effort, taken, remove, stones, pits, odd, occasional, consume, within, days,
-  may contain the odd shell, some may remain, may contain bones, may contain small bones, may contain shell, may contain pits, may contain stones, fragments,
+  excessive consumption may have a laxative effect, suitable, suitable for coeliacs, freezing, home freezing,
+  not suitable for children, packaged in a protective atmosphere, protective atmosphere, modified atmosphere, packed, packaged,
+  pack, vacuum, bottled, product, produce, serving, weight, net, volume, best before, best before date, use by date, keep, store,
+  cool, place, once opened, after opening, refrigerate, shake well, away from direct sunlight,
+  although every care has been taken to remove bones, although every care has been taken to remove all bones, although,
+  every care, every effort, taken, remove, stones, pits, odd, occasional, consume, within, days, may contain the odd shell,
+  some may remain, may contain bones, may contain small bones, may contain shell, may contain pits, may contain stones, fragments,
   # The end of "no artificial colours, flavours or preservatives"
   flavours or preservatives, flavourings or preservatives, colours or preservatives, colours or flavours, flavours or colours,
   colours or sweeteners, flavours or sweeteners, preservatives or colours, preservatives or flavours
@@ -198,7 +207,7 @@ vague:
   - words: [fruit, fruit juice, fruit extract, fruit preparation, fruit paste, tropical fruit]
     profiles: [fodmap, fructose, sorbitol, mannitol, fructans, histamine, mastocytosis, salicylate, oxalate, nickel, sulfites]
   - words:
-      [vegetables, veg, veggies, vegetable extract, plant, plant extract, natural extracts, leafy greens, salad, colouring foods,
+      [vegetables, veg, veggies, vegetable extract, plant, plant extract, natural extracts, leafy greens, baby greens, super greens, salad, colouring foods,
        fruit and vegetable juice, vegetable and fruit juice, vegetable juice concentrate, vegetable juice colour, vegetable juice for colour]
     profiles: [fodmap, fructose, sorbitol, mannitol, fructans, galactans, histamine, mastocytosis, salicylate, oxalate, nickel, celery, nightshades, corn]
   - words: [plant starch, resistant starch, cereal starch]
@@ -219,9 +228,12 @@ vague:
     profiles: [meat, pork, beef, fish]
   - words: [liqueur, liquor]
     profiles: [histamine, mastocytosis, salicylate, fodmap, fructose, sulfites, dairy, egg, treeNuts]
-  # Made things that can hold anything
+  - words: [other allergens, cannot guarantee, cannot be guaranteed, not guaranteed]
+    profiles: [gluten, wheat, soy, sulfites, dairy, egg, fish, treeNuts, peanuts, sesame, crustaceans, molluscs, celery, mustard, lupin]
+  # Made things that can hold anything. On a label, "chips" are seldom potato.
   - words:
-      [sauce, seasoning, seasoned, stock, broth, soup, jus, marinade, marinated, dressing, dip, condiment, rub, paste, spread, base,
+      [sauce, seasoning, seasoned, stock, broth, soup, jus, marinade, marinated, barbecue, BBQ,
+       dressing, dip, condiment, rub, paste, spread, base,
        preparation, premix, compound, substitute, alternative, imitation, filling, filled, stuffed, centre, center, topping, coating,
        coated, glaze, glazed, batter, battered, breaded, crumb, crumbed, crust, dough, shell, layer, swirl, ripple, decoration, inclusions,
        clusters, chips, candy, confectionery, roux, dumplings, patty, nuggets, derivatives]
@@ -255,14 +267,16 @@ class:
   - { words: [foaming agent, whipping agent, clouding agent, cloudifier], profiles: [soy, egg, dairy, corn] }
   - { words: [fining agent, finings, clarifying agent], profiles: [egg, dairy, fish, meat, pork, beef] }
   - { words: [coagulant], profiles: [meat, beef] }
-  - { words: [additive, processing aid], profiles: [sulfites, histamine, mastocytosis, salicylate, soy, corn, meat, pork, beef, fodmap, sorbitol, mannitol] }
+  - { words: [additive, processing aid, agent], profiles: [sulfites, histamine, mastocytosis, salicylate, soy, corn, meat, pork, beef, fodmap, sorbitol, mannitol] }
   - words:
       [acid, food acid, acidulant, acidifier, acidifying agent, acidity regulator, acid regulator, acidity corrector, pH regulator, pH adjuster,
        pH control agent, buffer, buffering agent, firming agent, sequestrant, chelating agent, emulsifying salts, melting salts, mineral salts,
        anti-foaming agent, antifoam, defoamer, propellant, propellant gas, packaging gas, packing gas, carbonating agent, moisture retention agent]
     profiles: []
   # Like a class, these are explained by the food beside them: "guava juice", "duck leg".
+  - { words: [greens], profiles: [oxalate, salicylate, nickel, histamine, mastocytosis, mustard] }
+  - { words: [sweets], profiles: [fodmap, fructose, sorbitol, lactose, dairy, corn, wheat, meat, pork, beef] }
   - { words: [juice], profiles: [fodmap, fructose, sorbitol, histamine, mastocytosis, salicylate] }
   - { words: [meal, groats, germ], profiles: [gluten, wheat, corn, soy, fodmap, fructans, oxalate, nickel] }
-  - words: [fillet, filet, loin, breast, thigh, leg, wing, shoulder, belly, rib, shank, cheek, heart, tail, claw, trimmings]
+  - words: [fillet, filet, loin, breast, thigh, leg, wing, shoulder, belly, rib, shank, cheek, heart, tail, claw, trimmings, hen]
     profiles: [meat, pork, beef, fish, crustaceans, histamine, mastocytosis]

@@ -2,7 +2,7 @@ gluten:
   also:
     [cereals containing gluten, gluten-containing cereals, gluten-containing grains, grains containing gluten,
      gluten cereals, gluten sources, sources of gluten, gluten-containing ingredients, not suitable for coeliacs,
-     not suitable for celiacs, unsuitable for coeliacs]
+     not suitable for celiacs, unsuitable for coeliacs, not gluten-free]
   like: wheat gluten
   portion: 2 g, in a serving
   is: barley
@@ -37,7 +37,7 @@ egg products:
 nuts:
   also:
     [nut pieces, chopped nuts, nut products, nut derivatives, nut ingredients, nut paste, nut flour, nut meal, nut oil,
-     nut milk, nut meats]
+     nut milk, nut meats, not nut-free]
   portion: 15 g, in a serving
   is: tree nut
   family: oily tree nuts

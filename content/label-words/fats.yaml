@@ -116,3 +116,5 @@ vegetable glycerol:
   also: [vegetable glycerin]
   like: glycerine
   portion: 2 g, in a serving
+  is: plant
+  risks: {}

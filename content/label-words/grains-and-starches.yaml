@@ -1,6 +1,6 @@
 flour:
   also: [enriched flour, bleached flour, unbleached flour, enriched bleached flour, fortified flour]
-  portion: 30 g, in a serving
+  portion: 50 g, in a serving
   made: { wheat flour: 100 }
 wholemeal:
   also: [wheatmeal, wholemeal wheat, wheaten flour, whole durum wheat flour, wheaten]

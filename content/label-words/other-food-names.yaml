@@ -14,11 +14,11 @@ mixed peppers:
   like: red pepper
   portion: 30 g, in a serving
 garlic paste:
-  also: [cloves of garlic, garlic oil, garlic extract, garlic flavour, garlic flavouring]
+  also: [cloves of garlic, garlic extract, garlic flavour, garlic flavouring]
   like: garlic
   portion: 2 g, in a serving
 onion extract:
-  also: [onion paste, onion oil, onion juice, onion flavour, onion flavouring]
+  also: [onion paste, onion juice, onion flavour, onion flavouring]
   like: onion powder
   portion: 1 g, in a serving
 onion seeds:
@@ -30,7 +30,7 @@ ginger paste:
   like: fresh ginger
   portion: 2 g, in a serving
 cardamom seeds:
-  also: [cardamon]
+  also: [cardamon, amomum, amomum seeds]
   like: cardamom
   portion: 0.3 g, in a serving
 dill seeds:
@@ -72,7 +72,7 @@ lobster meat:
   like: lobster
   portion: 30 g, in a serving
 prawn meat:
-  also: [mantis shrimp, shrimp meat, scampi]
+  also: [mantis shrimp, shrimp meat, scampi, ebi]
   like: prawns
   portion: 30 g, in a serving
 clam meat:
@@ -94,8 +94,9 @@ tuna fish:
   portion: 50 g, in a serving
 cod fish:
   also:
-    [Gadus morhua, Gadus macrocephalus, Gadus chalcogrammus, Theragra chalcogramma, Melanogrammus aeglefinus,
-     Pollachius virens, Merluccius, wolffish, tilefish, grenadier, bream, bass, mullet, butterfish, capelin, smelt]
+    [cod steak, haddock steak, halibut steak, Gadus morhua, Gadus macrocephalus, Gadus chalcogrammus,
+     Theragra chalcogramma, Melanogrammus aeglefinus, Pollachius virens, Merluccius, wolffish, tilefish, grenadier,
+     bream, bass, mullet, butterfish, capelin, smelt]
   like: cod
   portion: 50 g, in a serving
 Salmo salar:
@@ -107,11 +108,15 @@ Scomber scombrus:
   like: mackerel
   portion: 50 g, in a serving
 anchovy paste:
-  also: [anchovy extract, Engraulis encrasicolus, Engraulis ringens]
+  also:
+    [anchovy extract, Engraulis encrasicolus, Engraulis ringens, Engraulis, Encrasicholina, Encrasicholina heteroloba,
+     Stolephorus]
   like: anchovies
   portion: 2 g, in a serving
 Penaeus vannamei:
-  also: [Litopenaeus vannamei, Penaeus monodon, Pandalus borealis, Nephrops norvegicus]
+  also:
+    [Litopenaeus vannamei, Penaeus monodon, Pandalus borealis, Pandalus jordani, Penaeus, Litopenaeus, Metapenaeus,
+     Pandalus, Nephrops norvegicus]
   like: prawns
   portion: 50 g, in a serving
 Mytilus edulis:
@@ -131,3 +136,7 @@ royal jelly:
   family: botanical extracts
   estimates:
     salicylate: 2 Bee products are gathered from plants, and are rated like honey as high in salicylate.
+pretzel:
+  also: [pretzel pieces]
+  like: pretzel sticks
+  portion: 15 g, in a serving

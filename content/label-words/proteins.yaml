@@ -113,10 +113,10 @@ alginate casing:
   portion: 1 g, in a serving
   is: alga
   family: kitchen gums and gels
-pig:
+pork protein:
   also:
-    [pork protein, pork rind powder, pork rind, pork skin, pork trimmings, pork heart, pork tongue, pork jowl,
-     pork extract, porcine, pork connective tissue]
+    [pig, pork rind powder, pork rind, pork skin, pork trimmings, pork heart, pork tongue, pork jowl, pork extract,
+     porcine, pork connective tissue]
   like: pork
   portion: 50 g, in a serving
 beef meat:
