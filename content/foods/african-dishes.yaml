@@ -1,10 +1,10 @@
 jollof rice:
   id: 33001
-  also: [jollof, benachin]
+  also: [jollof]
   portion: 300 g, 1 plateful
   roles: rice dish
   made: { white rice: 68, tomato: 13, red pepper: 7, onion: 7, vegetable oil: 5, tomato paste: 3, stock cube: 0.7, Scotch bonnet: 0.6, garlic: 0.5, curry powder: 0.3, dried thyme: 0.1 }
-  often: { chicken stock: 12, butter: 1, dried shrimp: 0.4 }
+  often: { chicken stock: 12, butter: 1, dried shrimp: 0.4, peanut oil: 5 }
   tips:
     celery: Stock cubes and curry powder season most pots, and either can hold celery.
 waakye:
@@ -22,7 +22,7 @@ thieboudienne:
   portion: 450 g, 1 plateful
   roles: [rice dish, fish dish]
   made: { white rice: 45, white fish: 19, cabbage: 6, carrot: 6, cassava: 6, onion: 6, vegetable oil: 5, aubergine: 4, tomato paste: 3, fermented fish: 1, garlic: 0.7, stock cube: 0.5, Scotch bonnet: 0.3 }
-  often: { whelks: 1, dried shrimp: 0.5 }
+  often: { whelks: 1, dried shrimp: 0.5, peanut oil: 5 }
 fufu:
   id: 33004
   also: [foufou, foofoo, fufuo]
@@ -127,7 +127,7 @@ Nigerian red stew:
   wiki: Obe ata
   roles: stew
   made: { chicken: 36, tomato: 32, red pepper: 16, onion: 10, vegetable oil: 9, tomato paste: 3, Scotch bonnet: 1, stock cube: 0.7, curry powder: 0.3, dried thyme: 0.1 }
-  often: { beef: 20, garlic: 0.6, dried shrimp: 0.6 }
+  often: { beef: 20, garlic: 0.6, dried shrimp: 0.6, peanut oil: 5 }
 suya:
   id: 33017
   also: [beef suya, tsire, chichinga]
@@ -144,7 +144,7 @@ moi moi:
   wiki: Moin moin
   roles: side dish
   made: { black-eyed beans: 58, red pepper: 11, onion: 8, vegetable oil: 6, Scotch bonnet: 0.6, stock cube: 0.6, water: 16 }
-  often: { egg: 12, mackerel: 6, dried shrimp: 1.3 }
+  often: { egg: 12, mackerel: 6, dried shrimp: 1.3, peanut oil: 5 }
   tips:
     fish: Flaked fish, egg or ground crayfish is often steamed inside, so ask first.
 akara:
@@ -153,7 +153,7 @@ akara:
   portion: 120 g, 4 fritters
   roles: small bite
   made: { black-eyed beans: 75, vegetable oil: 13, onion: 11, Scotch bonnet: 1, salt: 0.9 }
-  often: { egg: 4, dried shrimp: 1, stock cube: 0.5 }
+  often: { egg: 4, dried shrimp: 1, stock cube: 0.5, peanut oil: 13 }
 red red:
   id: 33020
   also: [Ghanaian bean stew, ewa riro]
@@ -167,6 +167,7 @@ fried plantain:
   portion: 140 g, 8 slices
   roles: side dish
   made: { plantain: 108, vegetable oil: 8, salt: 0.3 }
+  often: { peanut oil: 5 }
   estimates:
     fructans: 1 Fried plantain is made from very ripe fruit, and fructans rise as bananas ripen.
 doro wat:
@@ -179,6 +180,7 @@ doro wat:
   often: { tomato paste: 2 }
   tips:
     fructans: The sauce is almost all slow-cooked onion.
+    gluten wheat: The stew has no wheat, but outside Ethiopia the injera beneath it is often made with some.
 misir wat:
   id: 33023
   also: [misir wot, Ethiopian lentil stew]

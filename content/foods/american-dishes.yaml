@@ -36,6 +36,8 @@ chicken burger:
   made: { chicken tenders: 52, burger bun: 32, mayonnaise: 9, lettuce: 7 }
   often: { gherkin: 4 }
   rows: { bls: Y9A1000 }
+  risks:
+    peanuts: Some American kitchens fry chicken in peanut oil.
 fish burger:
   id: 28005
   also: [fish sandwich, fish finger sandwich]
@@ -44,6 +46,7 @@ fish burger:
   roles: handheld meal
   made: { breaded fish: 50, burger bun: 37, tartare sauce: 13 }
   often: { processed cheese: 8 }
+  rows: { bls: Y9A1010 }
 sloppy joe:
   id: 28006
   portion: 200 g, 1 sandwich
@@ -69,7 +72,7 @@ corn dog:
   often: { honey: 2, soya flour: 1 }
 fried chicken:
   id: 28009
-  also: [Southern fried chicken, buttermilk chicken]
+  also: [Southern fried chicken]
   portion: 200 g, 2 pieces
   roles: [roast or grill, breaded bite]
   made: { chicken: 95, wheat flour: 13, vegetable oil: 9, paprika: 0.4, garlic powder: 0.3, black pepper: 0.3 }
@@ -98,9 +101,11 @@ chicken tenders:
   roles: breaded bite
   made: { chicken breast: 75, wheat flour: 13, vegetable oil: 9, breadcrumbs: 7, paprika: 0.3, black pepper: 0.2 }
   often: { egg: 4, buttermilk: 6, cornflour: 2, garlic powder: 0.3, onion powder: 0.3, celery salt: 0.2 }
+  risks:
+    peanuts: Some American kitchens fry chicken in peanut oil.
 Buffalo wings:
   id: 28012
-  also: [hot wings, Buffalo chicken wings]
+  also: [Buffalo chicken wings]
   portion: 170 g, 6 wings, without bones
   wiki: Buffalo wing
   roles: [small bite, roast or grill]
@@ -117,7 +122,7 @@ barbecue chicken:
   often: { barbecue rub: 1.5 }
 barbecue ribs:
   id: 28014
-  also: [BBQ ribs, sticky ribs]
+  also: [BBQ ribs]
   portion: 220 g, half a rack, without bones
   wiki: Pork ribs
   roles: roast or grill
@@ -200,6 +205,7 @@ vegetable chilli:
   roles: stew
   made: { canned tomato: 40, canned kidney beans: 22, canned black beans: 15, red pepper: 12, onion: 10, vegetable oil: 2, chilli powder: 0.7, garlic: 0.6, cumin: 0.4 }
   often: { vegan mince: 12, sweetcorn: 6, celery: 4, vegetable stock: 10 }
+  rows: { bls: X4A8000 }
 spaghetti and meatballs:
   id: 28023
   portion: 420 g, 1 plate
@@ -257,7 +263,7 @@ grilled cheese sandwich:
   wiki: Grilled cheese
   roles: sandwich
   made: { white bread: 55, mild Cheddar: 38, butter: 8 }
-  often: { processed cheese: 30, mayonnaise: 5 }
+  often: { processed cheese: 30, mayonnaise: 5, Worcestershire sauce: 0.7 }
   tips:
     lactose: Real Cheddar has far less lactose than processed slices.
 peanut butter and jelly sandwich:
@@ -435,3 +441,27 @@ tourtière:
   often: { beef mince: 18, egg: 1, breadcrumbs: 2 }
   risks:
     celery: Many recipes add a little chopped celery.
+poke bowl:
+  id: 28053
+  also: [tuna poke, ahi poke]
+  portion: 400 g, 1 bowl
+  wiki: Poke (dish)
+  roles: [rice dish, fish dish]
+  made: { white rice: 47, tuna: 26, cucumber: 9, avocado: 8, soy sauce: 4, onion: 3, spring onion: 1.5, sesame oil: 1, sesame seeds: 0.5 }
+  often: { salmon: 20, edamame: 8, mango: 7, surimi: 6, mayonnaise: 4, sriracha: 1, candlenuts: 0.5, nori: 0.3 }
+  tips:
+    gluten wheat: The fish is often marinated in soy sauce beforehand. Ask for plain fish.
+tuna melt:
+  id: 28054
+  portion: 200 g, 1 sandwich
+  wiki: Melt sandwich
+  roles: sandwich
+  made: { tuna salad: 44, white bread: 37, Cheddar: 16, butter: 3 }
+  often: { tomato: 10 }
+avocado toast:
+  id: 28055
+  also: [avocado on toast, smashed avo]
+  portion: 150 g, 2 slices
+  roles: [cooked breakfast, sandwich]
+  made: { avocado: 50, white bread: 46, lemon juice: 2, olive oil: 2 }
+  often: { egg: 30, feta: 10, chilli flakes: 0.2, sesame seeds: 0.7 }

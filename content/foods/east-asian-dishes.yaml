@@ -1,23 +1,26 @@
 egg fried rice:
   id: 30001
-  also: [fried rice]
   portion: 250 g, 1 takeaway tub
   wiki: Fried rice
   roles: rice dish
   made: { white rice: 80, egg: 12, vegetable oil: 5, salt: 0.5 }
   often: { peas: 5, soy sauce: 2, spring onion: 2, oyster sauce: 1, sesame oil: 0.7 }
   rows: { cofid: 11-444 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
   tips:
     gluten: Ask for it without soy sauce, cooked in a clean wok.
 special fried rice:
   id: 30002
-  also: [Yangzhou fried rice, Cantonese rice, house fried rice]
+  also: [Yangzhou fried rice, Cantonese rice, house fried rice, fried rice, combination fried rice]
   portion: 350 g, 1 takeaway tub
   wiki: Yangzhou fried rice
   roles: rice dish
   made: { white rice: 63, egg: 9, char siu: 7, prawns: 7, chicken: 5, peas: 4, vegetable oil: 4, spring onion: 2, soy sauce: 1.5 }
   often: { oyster sauce: 1, sesame oil: 0.6 }
   rows: { ciqual: 25088 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
 chicken fried rice:
   id: 30003
   portion: 350 g, 1 takeaway tub
@@ -25,6 +28,8 @@ chicken fried rice:
   roles: rice dish
   made: { white rice: 64, chicken: 16, egg: 10, vegetable oil: 4, spring onion: 2, soy sauce: 2 }
   often: { onion: 5, peas: 4, oyster sauce: 1, garlic: 0.6, sesame oil: 0.6 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
 chicken chow mein:
   id: 30004
   also: [chow mein, lo mein, chicken lo mein]
@@ -34,6 +39,10 @@ chicken chow mein:
   made: { egg noodles: 50, chicken: 20, bean sprouts: 12, onion: 8, vegetable oil: 4, soy sauce: 4, spring onion: 2, sesame oil: 0.7, garlic: 0.6 }
   often: { oyster sauce: 2, Shaoxing wine: 1, cornflour: 0.5 }
   rows: { cofid: 19-321 }
+  ignore:
+    cofid fructose: The table gives next to no glucose, though the onion in this dish holds more glucose than fructose, so the excess is not real.
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
   tips:
     egg: The yellow noodles are usually made with egg.
 vegetable chow mein:
@@ -44,6 +53,8 @@ vegetable chow mein:
   roles: noodle dish
   made: { egg noodles: 54, bean sprouts: 12, cabbage: 10, onion: 8, carrot: 7, vegetable oil: 4, soy sauce: 4, sesame oil: 0.7, garlic: 0.6 }
   often: { mushroom: 5, green pepper: 5, oyster sauce: 2 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
   tips:
     molluscs: Oyster sauce often goes into vegetable dishes too, so ask.
 beef chow fun:
@@ -53,6 +64,8 @@ beef chow fun:
   roles: noodle dish
   made: { rice noodles: 56, beef: 19, bean sprouts: 11, vegetable oil: 5, soy sauce: 4, spring onion: 3, onion: 3, cornflour: 0.6 }
   often: { oyster sauce: 1.5, Shaoxing wine: 1, egg white: 1, sesame oil: 0.5 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
 Singapore noodles:
   id: 30007
   also: [Singapore fried noodles, Singapore vermicelli, Singapore mei fun]
@@ -61,6 +74,8 @@ Singapore noodles:
   roles: noodle dish
   made: { rice noodles: 50, prawns: 9, char siu: 9, egg: 8, bean sprouts: 7, onion: 7, red pepper: 5, vegetable oil: 4, soy sauce: 2, curry powder: 1 }
   often: { chicken: 6, Shaoxing wine: 1, sesame oil: 0.6, garlic: 0.6 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
   tips:
     gluten: The noodles are rice, but the soy sauce and roast pork bring wheat.
 dan dan noodles:
@@ -80,6 +95,8 @@ sweet and sour chicken:
   made: { chicken: 36, sweet and sour sauce: 30, onion: 7, vegetable oil: 7, green pepper: 6, pineapple: 6, wheat flour: 5, cornflour: 3 }
   often: { egg: 3 }
   rows: { cofid: 19-324 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
   tips:
     gluten: The batter is usually wheat, and the fryer is shared with other battered food.
 sweet and sour pork:
@@ -90,6 +107,8 @@ sweet and sour pork:
   made: { pork: 36, sweet and sour sauce: 30, onion: 7, vegetable oil: 7, green pepper: 6, pineapple: 6, cornflour: 5, egg: 3 }
   often: { wheat flour: 4, soy sauce: 1 }
   rows: { cofid: 19-304 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
 kung pao chicken:
   id: 30011
   also: [kung po chicken, gong bao chicken]
@@ -105,12 +124,16 @@ General Tso's chicken:
   roles: stir-fry
   made: { chicken thigh: 55, cornflour: 9, sugar: 9, vegetable oil: 9, soy sauce: 5, egg: 4, rice vinegar: 3, garlic: 1, fresh ginger: 1, sesame oil: 0.7, dried chilli: 0.5, water: 3 }
   often: { chicken stock: 5, wheat flour: 4, honey: 3, Shaoxing wine: 1.5, sesame seeds: 1, oyster sauce: 1 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
 orange chicken:
   id: 30013
   portion: 280 g, 1 plateful
   roles: stir-fry
   made: { chicken: 52, orange juice: 10, sugar: 10, vegetable oil: 9, cornflour: 6, wheat flour: 5, egg: 4, soy sauce: 3, vinegar: 3, garlic: 0.7, fresh ginger: 0.6 }
   often: { sesame oil: 0.6, milk powder: 0.5, chilli flakes: 0.2 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
 cashew chicken:
   id: 30014
   also: [chicken with cashew nuts]
@@ -118,6 +141,8 @@ cashew chicken:
   roles: stir-fry
   made: { chicken: 44, onion: 12, cashews: 10, carrot: 6, vegetable oil: 5, soy sauce: 3, oyster sauce: 3, cornflour: 1.5, garlic: 1, water: 14 }
   often: { green pepper: 8, chicken stock: 8, celery: 5, egg white: 2, Shaoxing wine: 1, sesame oil: 0.6 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
 beef in black bean sauce:
   id: 30015
   also: [black bean beef]
@@ -127,6 +152,10 @@ beef in black bean sauce:
   made: { beef: 36, green pepper: 18, onion: 17, vegetable oil: 5, fermented black beans: 3, soy sauce: 3, cornflour: 1.5, garlic: 1.2, sugar: 1, fresh ginger: 0.7, water: 14 }
   often: { chicken stock: 8, oyster sauce: 2, Shaoxing wine: 1.5, egg white: 1.5, sesame oil: 0.5 }
   rows: { cofid: 19-460 }
+  ignore:
+    cofid fructose: The table shows more fructose than glucose, but the usual ingredients could not supply that excess.
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
 beef and broccoli:
   id: 30016
   also: [broccoli beef, beef in oyster sauce]
@@ -136,6 +165,7 @@ beef and broccoli:
   often: { chicken stock: 8, onion: 6, Shaoxing wine: 1.5, sesame oil: 0.6 }
   risks:
     egg: The beef is often coated in egg white to keep it tender.
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
 crispy chilli beef:
   id: 30017
   also: [crispy shredded beef]
@@ -144,6 +174,8 @@ crispy chilli beef:
   roles: stir-fry
   made: { beef: 42, vegetable oil: 13, cornflour: 12, sugar: 10, carrot: 8, onion: 6, egg: 4, rice vinegar: 4, soy sauce: 4, red chilli: 2, garlic: 1 }
   often: { wheat flour: 3, ketchup: 3, sesame oil: 0.6 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
 chop suey:
   id: 30018
   also: [chicken chop suey]
@@ -151,6 +183,8 @@ chop suey:
   roles: stir-fry
   made: { chicken: 28, bean sprouts: 28, onion: 11, cabbage: 8, carrot: 6, vegetable oil: 4, soy sauce: 3, oyster sauce: 2, cornflour: 1.3, garlic: 0.7, water: 8 }
   often: { pork: 10, chicken stock: 8, celery: 6, mushroom: 6, egg white: 1.5, sesame oil: 0.5 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
 vegetable stir-fry:
   id: 30019
   also: [stir-fry, stir-fried vegetables]
@@ -160,6 +194,10 @@ vegetable stir-fry:
   made: { bean sprouts: 20, broccoli: 16, carrot: 15, red pepper: 14, cabbage: 14, onion: 12, vegetable oil: 4, soy sauce: 4, garlic: 1, fresh ginger: 1 }
   often: { mushroom: 8, oyster sauce: 2, cornflour: 1, sesame oil: 0.7 }
   rows: { cofid: 15-364 }
+  ignore:
+    cofid fructose: The table gives next to no glucose, though the vegetables in this dish hold more glucose than fructose, so the excess is not real.
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
   tips:
     fructans: A stir-fry is cooked to order, so ask for ginger in place of onion and garlic.
 chicken stir-fry:
@@ -169,6 +207,8 @@ chicken stir-fry:
   roles: stir-fry
   made: { chicken breast: 38, red pepper: 15, broccoli: 14, carrot: 11, onion: 11, vegetable oil: 4, soy sauce: 4, garlic: 1, fresh ginger: 1, cornflour: 1 }
   often: { oyster sauce: 2, honey: 1.5, sesame oil: 0.7 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
 Szechuan prawns:
   id: 30021
   also: [Sichuan prawns, Szechuan shrimp]
@@ -185,6 +225,8 @@ mapo tofu:
   roles: stir-fry
   made: { silken tofu: 58, pork mince: 13, vegetable oil: 5, doubanjiang: 4, spring onion: 2, soy sauce: 1.5, fermented black beans: 1, garlic: 1, cornflour: 1, Sichuan pepper: 0.3, water: 13 }
   often: { chicken stock: 12, beef mince: 10, Shaoxing wine: 1, sesame oil: 0.6 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
   tips:
     meat: Despite the name, it is nearly always made with minced pork or beef.
 crispy duck pancakes:
@@ -219,6 +261,8 @@ egg foo young:
   made: { egg: 56, bean sprouts: 18, onion: 10, vegetable oil: 7, mushroom: 5, spring onion: 2, soy sauce: 2 }
   often: { prawns: 8, char siu: 8, chicken stock: 8, oyster sauce: 1, cornflour: 1, sesame oil: 0.5 }
   rows: { cofid: 12-950 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
 salt and pepper squid:
   id: 30027
   also: [salt and chilli squid]
@@ -227,24 +271,30 @@ salt and pepper squid:
   roles: small bite
   made: { squid: 72, vegetable oil: 11, cornflour: 10, spring onion: 3, red chilli: 2, garlic: 1.5, salt: 1, white pepper: 0.4 }
   often: { wheat flour: 6, onion: 5, egg: 3, Chinese five-spice: 0.2 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
 vegetable spring roll:
   id: 30028
-  also: [spring roll]
+  also: [veggie spring roll]
   portion: 100 g, 2 rolls
   wiki: Spring roll
   roles: small bite
   made: { spring roll wrapper: 30, cabbage: 24, bean sprouts: 13, carrot: 12, vegetable oil: 11, onion: 5, glass noodles: 4, soy sauce: 2, garlic: 0.6 }
   often: { mushroom: 4, celery: 3, oyster sauce: 1, cornflour: 1, sesame oil: 0.6 }
   rows: { bls: X9A3030, frida: 1972 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
 pork spring roll:
   id: 30029
-  also: [egg roll, lumpia, nem, cha gio]
+  also: [egg roll, lumpia, spring roll]
   portion: 110 g, 2 rolls
   wiki: Spring roll
   roles: small bite
   made: { spring roll wrapper: 28, pork mince: 26, cabbage: 17, vegetable oil: 11, carrot: 8, onion: 5, glass noodles: 4, soy sauce: 1.5, garlic: 0.7 }
   often: { prawns: 6, egg: 3, celery: 3, fish sauce: 1, oyster sauce: 1, cornflour: 1, sesame oil: 0.6 }
   rows: { bls: X922143 }
+  risks:
+    peanuts: Some kitchens fry them in peanut oil, and some American egg rolls have peanut butter inside.
 sesame prawn toast:
   id: 30030
   also: [prawn toast, shrimp toast]
@@ -254,6 +304,8 @@ sesame prawn toast:
   made: { prawns: 34, white bread: 32, vegetable oil: 21, sesame seeds: 7, egg white: 3, spring onion: 1.5, cornflour: 1.5, salt: 0.6 }
   often: { lard: 2, soy sauce: 1, garlic: 0.5 }
   rows: { cofid: 16-367 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
 pork dumplings:
   id: 30031
   also: [gyoza, jiaozi, potstickers, mandu, Chinese dumplings]
@@ -261,7 +313,7 @@ pork dumplings:
   wiki: Jiaozi
   roles: small bite
   made: { dumpling wrapper: 36, pork mince: 33, cabbage: 20, spring onion: 4, soy sauce: 2.5, vegetable oil: 2, sesame oil: 1.2, fresh ginger: 1, garlic: 1 }
-  often: { prawns: 6, egg: 2, oyster sauce: 1, Shaoxing wine: 1 }
+  often: { prawns: 6, egg: 2, oyster sauce: 1, Shaoxing wine: 1, beef mince: 12 }
   tips:
     crustaceans: Minced prawn is often mixed into pork fillings without being named.
 vegetable dumplings:
@@ -282,7 +334,7 @@ wontons:
   often: { Shaoxing wine: 1, oyster sauce: 1 }
 siu mai:
   id: 30034
-  also: [shumai, siomai, dim sim]
+  also: [shumai, siomai]
   portion: 100 g, 4 dumplings
   wiki: Shumai
   roles: small bite
@@ -307,7 +359,7 @@ soup dumplings:
   often: { crab: 5 }
 char siu bao:
   id: 30037
-  also: [pork bun, steamed pork bun, baozi]
+  also: [pork bun, steamed pork bun]
   portion: 110 g, 1 large bun
   wiki: Cha siu bao
   roles: small bite
@@ -327,7 +379,7 @@ congee:
     fodmap: Plain congee of rice and water is low in FODMAPs. The stock and toppings decide the rest.
 Chinese hot pot:
   id: 30039
-  also: [huoguo, steamboat, malatang]
+  also: [huoguo, steamboat]
   portion: 500 g, 1 large bowl
   wiki: Hot pot
   roles: stew
@@ -494,11 +546,13 @@ prawn tempura:
   roles: small bite
   made: { prawns: 58, wheat flour: 16, vegetable oil: 15, egg: 4, water: 7 }
   often: { mentsuyu: 8, cornflour: 3, sesame oil: 1 }
+  estimates:
+    fructans: 1 A thin wheat batter comes close to the limit for fructans, and a thick one passes it.
   tips:
     fish: The dipping sauce is made with bonito stock. Ask for salt instead.
 vegetable tempura:
   id: 30059
-  also: [yasai tempura, kakiage]
+  also: [yasai tempura]
   portion: 140 g, 6 pieces
   wiki: Tempura
   roles: small bite
@@ -613,10 +667,10 @@ gimbap:
   portion: 230 g, 1 roll
   roles: [rice dish, handheld meal]
   made: { white rice: 58, egg: 10, pickled radish: 8, carrot: 7, spinach: 7, surimi: 6, sesame oil: 1.7, nori: 1.2, soy sauce: 1, sesame seeds: 0.4 }
-  often: { ham: 6, beef: 6 }
+  often: { ham: 6, beef: 6, garlic: 0.4 }
 pajeon:
   id: 30074
-  also: [Korean pancake, haemul pajeon]
+  also: [Korean pancake]
   portion: 200 g, 1 pancake
   roles: small bite
   made: { spring onion: 28, wheat flour: 25, egg: 10, vegetable oil: 8, salt: 0.6, water: 28 }
@@ -656,13 +710,15 @@ pad kra pao:
   often: { pork mince: 30, fried egg: 18, onion: 6 }
 Thai green curry:
   id: 30079
-  also: [green curry, Thai curry, gaeng keow wan]
+  also: [green curry, gaeng keow wan]
   portion: 350 g, 1 bowl
   wiki: Green curry
   roles: curry
   made: { coconut milk: 44, chicken: 26, aubergine: 10, bamboo shoots: 5, Thai green curry paste: 5, fish sauce: 2, palm sugar: 1.3, basil: 1, makrut lime leaves: 0.2, water: 6 }
   often: { chicken stock: 8 }
   rows: { cofid: 19-465 }
+  ignore:
+    cofid fructose: The table gives next to no glucose, though the vegetables in this dish hold more glucose than fructose, so the excess is not real.
   tips:
     crustaceans: Most Thai curry pastes are pounded with shrimp paste, even for vegetable curries.
 Thai red curry:
@@ -674,6 +730,8 @@ Thai red curry:
   made: { coconut milk: 44, chicken: 26, bamboo shoots: 8, red pepper: 7, Thai red curry paste: 5, fish sauce: 2, palm sugar: 1.3, basil: 1, water: 6 }
   often: { chicken stock: 8 }
   rows: { frida: 1980 }
+  ignore:
+    frida fructose: The table shows more fructose than glucose, but the usual ingredients could not supply that excess.
 Thai yellow curry:
   id: 30081
   also: [yellow curry, gaeng kari]
@@ -705,7 +763,7 @@ larb:
   portion: 200 g, 1 plateful
   roles: main salad
   made: { chicken mince: 72, shallot: 9, lime juice: 7, fish sauce: 4, spring onion: 3, mint: 2, fresh coriander: 2, rice flour: 2, chilli flakes: 0.8 }
-  often: { pork mince: 40 }
+  often: { pork mince: 40, beef mince: 40 }
 Thai fish cakes:
   id: 30085
   also: [tod mun pla]
@@ -722,6 +780,8 @@ chicken satay:
   roles: [roast or grill, small bite]
   made: { chicken: 70, satay sauce: 24, shallot: 3, sugar: 2, vegetable oil: 2, lemongrass: 1, garlic: 0.8, turmeric: 0.3 }
   rows: { cofid: 19-323 }
+  ignore:
+    cofid fructose: The table shows more fructose than glucose, but the usual ingredients could not supply that excess.
   tips:
     peanuts: Leaving the sauce is not enough, as the marinade and grill often carry peanut too.
 pho:
@@ -744,7 +804,7 @@ chicken pho:
   often: { hoisin sauce: 1.5, red chilli: 0.4, chicken stock cube: 0.4 }
 bun cha:
   id: 30089
-  also: [bun thit nuong, Vietnamese noodle bowl]
+  also: [Vietnamese noodle bowl]
   portion: 420 g, 1 bowl
   roles: noodle dish
   made: { rice noodles: 42, pork: 26, nuoc cham: 14, lettuce: 7, carrot: 5, shallot: 2, fish sauce: 1.5, mint: 1, sugar: 1, garlic: 0.7 }
@@ -769,7 +829,7 @@ summer rolls:
     peanuts: The brown dipping sauce is hoisin with peanuts.
 laksa:
   id: 30092
-  also: [curry laksa, curry mee, laksa lemak]
+  also: [curry laksa, laksa lemak]
   portion: 550 g, 1 large bowl
   roles: [noodle dish, soup]
   made: { rice noodles: 27, chicken stock: 26, coconut milk: 20, prawns: 7, laksa paste: 6, bean sprouts: 5, fried tofu: 4, surimi: 4, fish sauce: 1 }
@@ -782,7 +842,7 @@ nasi goreng:
   portion: 380 g, 1 plateful
   roles: rice dish
   made: { white rice: 60, chicken: 13, egg: 13, shallot: 4, vegetable oil: 4, kecap manis: 4, red chilli: 1, garlic: 1, shrimp paste: 0.5 }
-  often: { pork: 8, prawns: 6, fish sauce: 1, oyster sauce: 1 }
+  often: { pork: 8, prawns: 6, fish sauce: 1, oyster sauce: 1, peanuts: 1.5, candlenuts: 0.7 }
   rows: { bls: X891133 }
   tips:
     crustaceans: Shrimp paste seasons the rice, even when there are no prawns in it.
@@ -792,7 +852,7 @@ mie goreng:
   portion: 380 g, 1 plateful
   roles: noodle dish
   made: { egg noodles: 50, chicken: 14, cabbage: 10, egg: 9, kecap manis: 4, vegetable oil: 4, bean sprouts: 4, shallot: 3, garlic: 1, red chilli: 1 }
-  often: { prawns: 6, oyster sauce: 1.5, fish sauce: 0.7, sesame oil: 0.5 }
+  often: { prawns: 6, oyster sauce: 1.5, fish sauce: 0.7, sesame oil: 0.5, pork: 8, peanuts: 1.5, candlenuts: 0.7, shrimp paste: 0.4 }
   rows: { bls: X891212 }
 char kway teow:
   id: 30095
@@ -814,7 +874,7 @@ beef rendang:
   wiki: Rendang
   roles: curry
   made: { beef: 70, coconut milk: 35, shallot: 9, desiccated coconut: 4, red chilli: 4, garlic: 1.7, galangal: 1.2, fresh ginger: 1.2, lemongrass: 1.2, salt: 0.8, tamarind paste: 0.7 }
-  often: { candlenuts: 1.5 }
+  often: { candlenuts: 1.5, shrimp paste: 0.4 }
   tips:
     treeNuts: The spice paste is often thickened with candlenuts or macadamias.
 Hainanese chicken rice:
@@ -890,7 +950,7 @@ tom yum:
   portion: 350 g, 1 bowl
   roles: soup
   made: { prawns: 16, straw mushroom: 9, tomato: 5, lime juice: 4, fish sauce: 3, tom yum paste: 3, lemongrass: 1, galangal: 0.7, bird's eye chilli: 0.4, water: 58 }
-  often: { chicken stock: 40, evaporated milk: 7, squid: 5 }
+  often: { chicken stock: 40, evaporated milk: 7, squid: 5, mushroom: 8 }
   tips:
     dairy: The creamy version is usually made with evaporated milk, not coconut milk.
 tom kha gai:
@@ -900,7 +960,7 @@ tom kha gai:
   wiki: Tom kha kai
   roles: soup
   made: { coconut milk: 38, chicken stock: 28, chicken: 18, straw mushroom: 8, lime juice: 3, fish sauce: 2.5, galangal: 1.5, lemongrass: 1, bird's eye chilli: 0.4 }
-  often: { shallot: 2, tom yum paste: 1.5 }
+  often: { shallot: 2, tom yum paste: 1.5, mushroom: 8 }
 som tam:
   id: 30109
   also: [green papaya salad, som tum]
@@ -911,3 +971,72 @@ som tam:
   often: { crab: 3 }
   tips:
     peanuts: Every order is pounded in the same mortar, so leaving out the peanuts may not be enough.
+Vietnamese spring roll:
+  id: 30110
+  also: [cha gio, nem ran]
+  portion: 110 g, 3 rolls
+  wiki: Chả giò
+  roles: small bite
+  made: { pork mince: 38, rice paper: 14, vegetable oil: 11, carrot: 9, glass noodles: 9, egg: 7, onion: 6, wood ear mushroom: 4, fish sauce: 1.5, garlic: 0.7 }
+  often: { spring roll wrapper: 20, prawns: 10, crab: 5, nuoc cham: 10, oyster sauce: 1, peanut oil: 5 }
+  tips:
+    gluten wheat: The classic wrapper is rice paper, but many restaurants use wheat pastry, so ask.
+dim sim:
+  id: 30111
+  also: [dimmie]
+  portion: 100 g, 2 dim sims
+  roles: small bite
+  made: { cabbage: 30, wonton wrapper: 24, pork mince: 30, wheat flour: 8, onion: 6, salt: 1, sugar: 1 }
+  often: { beef mince: 15, mutton: 15, celery: 2, soy sauce: 2, textured soya protein: 2, cornflour: 1, sesame oil: 0.5, oyster sauce: 1 }
+seafood pajeon:
+  id: 30112
+  also: [haemul pajeon, Korean seafood pancake]
+  portion: 220 g, 1 pancake
+  wiki: Pajeon
+  roles: small bite
+  made: { pajeon: 78, squid: 11, prawns: 11 }
+  often: { mussels: 5, fish sauce: 0.7 }
+lemon chicken:
+  id: 30113
+  also: [Chinese lemon chicken]
+  portion: 280 g, 1 plateful
+  roles: stir-fry
+  made: { chicken breast: 52, sugar: 9, vegetable oil: 9, cornflour: 8, lemon juice: 7, egg: 4, water: 11 }
+  often: { chicken stock: 10, wheat flour: 5, honey: 3, soy sauce: 2, Shaoxing wine: 1, garlic: 0.6, sesame seeds: 0.5 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
+honey chicken:
+  id: 30114
+  portion: 280 g, 1 plateful
+  wiki: Australian Chinese cuisine
+  roles: stir-fry
+  made: { chicken: 55, honey: 12, vegetable oil: 10, cornflour: 7, wheat flour: 7, water: 9 }
+  often: { egg: 4, glucose syrup: 3, soy sauce: 2, Shaoxing wine: 1, sesame seeds: 1, garlic: 0.5 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
+Mongolian beef:
+  id: 30115
+  portion: 280 g, 1 plateful
+  roles: stir-fry
+  made: { beef: 58, spring onion: 9, vegetable oil: 7, soy sauce: 7, brown sugar: 6, cornflour: 4, garlic: 1.3, fresh ginger: 1, water: 7 }
+  often: { onion: 12, hoisin sauce: 3, oyster sauce: 2, egg white: 1.5, Shaoxing wine: 1.5, sesame oil: 0.6, dried chilli: 0.3 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
+egg drop soup:
+  id: 30116
+  also: [egg flower soup]
+  portion: 300 g, 1 bowl
+  roles: soup
+  made: { chicken stock: 85, egg: 12, cornflour: 2, spring onion: 1 }
+  often: { soy sauce: 1, sesame oil: 0.4, white pepper: 0.05 }
+crab Rangoon:
+  id: 30117
+  also: [crab puffs, cream cheese wontons]
+  portion: 100 g, 4 pieces
+  roles: small bite
+  made: { cream cheese: 38, wonton wrapper: 32, surimi: 17, vegetable oil: 11, spring onion: 2 }
+  often: { crab: 12, soy sauce: 1, Worcestershire sauce: 0.7, garlic: 0.5, sesame oil: 0.4 }
+  risks:
+    peanuts: Many Chinese kitchens and recipes fry in peanut oil.
+  tips:
+    fish: The crab is usually crab stick, which is made of white fish.

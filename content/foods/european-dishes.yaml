@@ -11,6 +11,7 @@ chips:
     gluten wheat fish: Ask whether the chips are coated, and whether they share a fryer with battered food.
     beef meat: Some chip shops fry in beef dripping, so ask which fat they use.
     peanuts: A few chip shops and burger chains fry in peanut oil, so ask.
+    fodmap fructans: Plain chips are low in FODMAPs. Seasoned fries and chicken salt often have onion and garlic powder.
 oven chips:
   id: 27002
   also: [oven fries, frozen chips]
@@ -49,7 +50,7 @@ mashed potato:
   roles: [potato side, starchy mash]
   made: { peeled potato: 82, milk: 13, butter: 5, salt: 0.5 }
   often: { cream: 3 }
-  rows: { oxalate: potato-ready-to-eat-instant-home-mashed-2023 = 1 x 168555/1 }
+  rows: { oxalate: potato-ready-to-eat-instant-home-mashed-2023 = 1 x 168555/1, bls: X631042 }
   risks:
     sulfites: Instant and ready-made mash often has sulfites to keep it pale.
   tips:
@@ -65,6 +66,7 @@ roast potatoes:
   rows: { cofid: 13-534 }
   tips:
     gluten wheat: Frozen and pub roast potatoes are often dusted with flour or semolina.
+    fodmap fructans: This is rated without garlic or onion, so ask what shared the roasting tin.
 baked potato:
   id: 27007
   also: [jacket potato]
@@ -84,6 +86,7 @@ fried potatoes:
   roles: [potato side, side dish]
   made: { peeled potato: 115, vegetable oil: 7 }
   often: { onion: 10, bacon: 6, butter: 2 }
+  rows: { bls: X651013 }
   estimates:
     fructans: 2 Many cooks add plenty of onion, which is rich in fructans.
 potato gratin:
@@ -101,8 +104,10 @@ potato croquettes:
   wiki: Croquette
   roles: [potato side, breaded bite]
   made: { peeled potato: 78, breadcrumbs: 10, vegetable oil: 7, egg: 5, wheat flour: 3 }
-  often: { butter: 3, milk: 4, potato flakes: 4 }
+  often: { butter: 3, milk: 4, potato flakes: 4, onion: 3 }
   rows: { bls: X652912 }
+  estimates:
+    fructans: 1 Often made with a little onion, which is rich in fructans.
 rösti:
   id: 27011
   also: [potato rösti]
@@ -203,6 +208,7 @@ creamed spinach:
   roles: [side dish, cooking greens]
   made: { spinach: 80, cream: 12, milk: 10, onion: 4, butter: 2 }
   often: { wheat flour: 2, garlic: 0.5, cornflour: 1 }
+  rows: { bls: X521043 }
 ratatouille:
   id: 27023
   portion: 220 g, 1 serving
@@ -227,6 +233,8 @@ battered fish:
   made: { white fish: 75, wheat flour: 14, water: 13, vegetable oil: 12, baking powder: 0.4 }
   often: { beer: 10, milk: 4, egg: 3, cornflour: 2, beef dripping: 8, mustard powder: 0.1 }
   rows: { cofid: 16-368 }
+  ignore:
+    cofid fructose: The table shows more fructose than glucose, but the usual ingredients could not supply that excess.
   tips:
     yeast: Beer batter holds yeast. Ask whether the batter is made with beer or water.
 breaded fish:
@@ -601,6 +609,7 @@ cheese soufflé:
   roles: [pie or bake, egg]
   made: { milk: 40, egg: 34, Gruyère: 17, butter: 7, wheat flour: 6 }
   often: { Dijon mustard: 0.7, cayenne pepper: 0.03, breadcrumbs: 1.5 }
+  rows: { bls: Y782012 }
 cheese fondue:
   id: 27071
   also: [fondue]
@@ -700,6 +709,7 @@ pepperoni pizza:
   wiki: Pizza
   roles: pizza
   made: { pizza: 89, pepperoni: 11 }
+  rows: { bls: X914133 }
 ham pizza:
   id: 27082
   also: [pizza prosciutto]
@@ -783,7 +793,7 @@ vegetable lasagne:
   often: { Cheddar: 4, spinach: 5, mushroom: 6, mustard powder: 0.05 }
 spaghetti Bolognese:
   id: 27092
-  also: [spag bol, pasta Bolognese, tagliatelle al ragù]
+  also: [spag bol, pasta Bolognese]
   portion: 400 g, 1 plate
   wiki: Bolognese sauce
   roles: pasta dish
@@ -846,6 +856,7 @@ pesto pasta:
   roles: pasta dish
   made: { pasta: 84, pesto: 16 }
   often: { Parmesan: 2 }
+  rows: { bls: X703112 }
   tips:
     treeNuts: Bought pesto is often made with cashews as well as pine nuts.
 spaghetti aglio e olio:
@@ -892,6 +903,7 @@ cannelloni:
   roles: [pasta dish, pie or bake]
   made: { tomato pasta sauce: 30, lasagne sheets: 26, ricotta: 18, white sauce: 16, spinach: 10, Parmesan: 3 }
   often: { Bolognese sauce: 30, egg: 3 }
+  rows: { bls: X760533 }
 Käsespätzle:
   id: 27105
   also: [cheese spaetzle]
@@ -945,7 +957,7 @@ aubergine parmigiana:
     gluten wheat: The aubergine is often floured or breaded before frying. Grilled versions go without.
 chicken cacciatore:
   id: 27111
-  also: [pollo alla cacciatora, chicken chasseur]
+  also: [pollo alla cacciatora]
   portion: 350 g, 1 serving
   wiki: Cacciatore
   roles: stew
@@ -1044,21 +1056,21 @@ gyros:
   portion: 330 g, 1 wrap
   roles: handheld meal
   made: { pork: 42, pitta bread: 28, tzatziki: 15, tomato: 12, red onion: 6, olive oil: 2, paprika: 0.3, oregano: 0.2 }
-  often: { chips: 12, beef mince: 20, lamb mince: 15, mustard: 1 }
+  often: { chips: 12, beef mince: 20, lamb mince: 15, mustard: 1, soya protein: 1 }
 spanakopita:
   id: 27123
   also: [spinach and feta pie]
   portion: 160 g, 1 piece
   roles: [pie or bake, small bite]
   made: { spinach: 50, filo pastry: 23, feta: 19, egg: 8, onion: 7, olive oil: 7, dill: 1 }
-  often: { butter: 4 }
+  often: { butter: 4, sesame seeds: 0.5 }
 stuffed peppers:
   id: 27124
   also: [gemista]
   portion: 300 g, 1 large pepper
   roles: pie or bake
   made: { red pepper: 46, white rice: 20, canned tomato: 17, onion: 7, olive oil: 3, garlic: 0.4, water: 7 }
-  often: { mixed mince: 22, egg: 3, breadcrumbs: 2, mild Cheddar: 4, vegetable stock: 8 }
+  often: { mixed mince: 22, egg: 3, breadcrumbs: 2, mild Cheddar: 4, vegetable stock: 8, pine nuts: 1 }
 schnitzel:
   id: 27125
   also: [pork schnitzel, breaded pork cutlet, kotlet schabowy]
@@ -1166,7 +1178,7 @@ cabbage rolls:
   wiki: Cabbage roll
   roles: stew
   made: { cabbage: 40, mixed mince: 28, white rice: 14, passata: 14, onion: 7, vegetable oil: 2 }
-  often: { egg: 3, sour cream: 5, beef stock: 10, wheat flour: 1, breadcrumbs: 2, mustard: 0.5 }
+  often: { egg: 3, sour cream: 5, beef stock: 10, wheat flour: 1, breadcrumbs: 2, mustard: 0.5, sauerkraut: 15 }
   rows: { bls: X538212 }
 bigos:
   id: 27138
@@ -1182,3 +1194,10 @@ cepelinai:
   roles: pie or bake
   made: { peeled potato: 90, pork mince: 20, sour cream: 8, onion: 6, bacon: 5, potato starch: 2 }
   often: { egg: 2 }
+chicken chasseur:
+  id: 27140
+  also: [poulet chasseur]
+  portion: 350 g, 1 plateful
+  roles: stew
+  made: { chicken: 50, mushroom: 16, chicken stock: 16, tomato: 10, white wine: 9, shallot: 5, butter: 3, wheat flour: 1.5 }
+  often: { beef stock: 12, bacon: 4, cream: 4, brandy: 1.5, cornflour: 1, garlic: 0.4 }

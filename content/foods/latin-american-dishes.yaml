@@ -133,7 +133,7 @@ chicken fajitas:
   wiki: Fajita
   roles: handheld meal
   made: { chicken breast: 34, flour tortilla: 28, onion: 15, red pepper: 11, green pepper: 9, vegetable oil: 3, lime juice: 1.3, taco seasoning: 1.3 }
-  often: { sour cream: 6, guacamole: 6, Cheddar: 5, soy sauce: 1 }
+  often: { sour cream: 6, guacamole: 6, Cheddar: 5, soy sauce: 1, steak: 30 }
   rows: { ciqual: 25460 }
   tips:
     fructans: At home, use corn tortillas, leave out the onion and mix your own spices.
@@ -244,7 +244,7 @@ pupusa:
   often: { pork: 12, cabbage: 12, salsa: 8, vinegar: 1 }
 pão de queijo:
   id: 31030
-  also: [Brazilian cheese bread, pan de yuca, chipa]
+  also: [Brazilian cheese bread, pan de yuca]
   portion: 75 g, 3 small rolls
   roles: [small bite, bread roll]
   made: { tapioca starch: 42, milk: 21, Parmesan: 19, egg: 13, vegetable oil: 10, salt: 0.7 }
@@ -404,6 +404,8 @@ saltfish fritters:
   made: { wheat flour: 32, salt cod: 23, vegetable oil: 13, onion: 7, spring onion: 3, baking powder: 1, Scotch bonnet: 0.6, water: 20 }
   often: { milk: 6, egg: 5, garlic: 0.6 }
   rows: { ciqual: 25433 }
+  ignore:
+    ciqual fructose: The table gives next to no glucose, though the onion in this dish holds more glucose than fructose, so the excess is not real.
 Trinidad doubles:
   id: 31052
   portion: 200 g, 1 filled pair
@@ -420,3 +422,9 @@ nachos:
   often: { beef mince: 16, refried beans: 14, guacamole: 12, taco seasoning: 1 }
   tips:
     gluten: Ask whether the corn chips share a fryer with wheat tortillas.
+breakfast burrito:
+  id: 31054
+  portion: 280 g, 1 burrito
+  roles: [handheld meal, cooked breakfast]
+  made: { egg: 35, flour tortilla: 26, peeled potato: 17, Cheddar: 10, salsa: 9, vegetable oil: 3 }
+  often: { pork sausage: 14, bacon: 8, refried beans: 12, sour cream: 5 }

@@ -19,7 +19,7 @@ falafel wrap:
   rows: { bls: Y9A1060, frida: 1636 }
 doner kebab:
   id: 32003
-  also: [kebab, döner, donner kebab, dürüm kebab, donair]
+  also: [kebab, döner, donner kebab, dürüm kebab, chicken doner]
   portion: 350 g, 1 kebab in bread
   roles: handheld meal
   made: { doner meat: 38, pitta bread: 28, yoghurt: 9, tomato: 8, lettuce: 6, cabbage: 6, onion: 5, garlic: 0.4 }
@@ -40,7 +40,7 @@ doner meat:
     gluten: Factory-made kebab meat is often bound with rusk, so skipping the bread may not be enough.
 chicken shawarma:
   id: 32005
-  also: [shawarma, shawarma wrap, chicken doner]
+  also: [chicken shawarma wrap]
   portion: 300 g, 1 wrap
   wiki: Shawarma
   roles: handheld meal
@@ -50,11 +50,11 @@ chicken shawarma:
     egg: The garlic sauce is sometimes made with egg white or mayonnaise.
 shish kebab:
   id: 32006
-  also: [lamb shish, lamb kebab, shashlik]
+  also: [lamb shish, lamb kebab]
   portion: 180 g, 2 skewers
   roles: roast or grill
   made: { lamb: 100, onion: 7, olive oil: 3, lemon juice: 2, salt: 0.9, garlic: 0.8, paprika: 0.4 }
-  often: { green pepper: 8, yoghurt: 5 }
+  often: { green pepper: 8, yoghurt: 5, beef: 50, flatbread: 25 }
   rows: { cofid: 19-150 }
   tips:
     gluten: It is whole pieces of meat with no binder. Ask for it without bread or bulgur.
@@ -65,9 +65,10 @@ chicken shish:
   wiki: Shish taouk
   roles: roast or grill
   made: { chicken breast: 95, yoghurt: 8, lemon juice: 4, olive oil: 3, garlic: 2, tomato paste: 1.3, salt: 0.9, paprika: 0.5 }
-  often: { onion: 6 }
+  often: { onion: 6, flatbread: 25 }
   tips:
     dairy: The chicken is usually marinated in yoghurt.
+    gluten wheat: The chicken has no coating. Ask for it without bread or bulgur.
 kofta:
   id: 32008
   also: [kofte, kafta, kefta, lamb kofta, Adana kebab, koobideh]
@@ -97,7 +98,7 @@ kibbeh:
     gluten: The shell looks like meat but is kneaded with bulgur wheat.
 lahmacun:
   id: 32011
-  also: [Turkish pizza, lahmajoun, sfiha]
+  also: [Turkish pizza, lahmajoun]
   portion: 160 g, 1 lahmacun
   roles: [pizza, handheld meal]
   made: { wheat flour: 35, lamb mince: 23, tomato: 13, onion: 10, red pepper: 7, parsley: 2, tomato paste: 2, salt: 1, garlic: 0.7, yeast: 0.4, chilli flakes: 0.4, water: 5 }
@@ -117,14 +118,14 @@ börek:
   portion: 140 g, 1 slice
   roles: [pie or bake, small bite]
   made: { filo pastry: 42, feta: 27, egg: 9, milk: 9, vegetable oil: 7, yoghurt: 5, parsley: 1.5 }
-  often: { spinach: 15, beef mince: 15, onion: 5, sesame seeds: 1 }
+  often: { spinach: 15, beef mince: 15, onion: 5, sesame seeds: 1, peeled potato: 15 }
 gözleme:
   id: 32014
   also: [spinach and feta gözleme]
   portion: 220 g, 1 gözleme
   roles: handheld meal
   made: { wheat flour: 36, spinach: 20, feta: 17, onion: 5, olive oil: 4, salt: 0.6, water: 17 }
-  often: { yoghurt: 7, butter: 2, yeast: 0.4, chilli flakes: 0.2 }
+  often: { yoghurt: 7, butter: 2, yeast: 0.4, chilli flakes: 0.2, lamb mince: 12, beef mince: 12, peeled potato: 12 }
 manakish:
   id: 32015
   also: [manoushe, manakeesh, za'atar bread]
@@ -134,7 +135,7 @@ manakish:
   often: { akkawi: 18 }
 manti:
   id: 32016
-  also: [Turkish dumplings, shish barak]
+  also: [Turkish dumplings]
   portion: 300 g, 1 bowl
   wiki: Manti (food)
   roles: pasta dish
@@ -230,6 +231,7 @@ mansaf:
   made: { white rice: 37, lamb: 27, yoghurt: 25, flatbread: 6, ghee: 2.5, onion: 2, almonds: 1.5, salt: 0.8, pine nuts: 0.7, cardamom: 0.1, turmeric: 0.1 }
   estimates:
     histamine: 2 The sauce is made from jameed, a dried fermented yoghurt in which histamine can form.
+    fructans: 2 The lamb is simmered with onion and served on wheat bread, and both bring fructans.
 musakhan:
   id: 32028
   also: [msakhan, sumac chicken]
@@ -338,3 +340,19 @@ Shirazi salad:
   often: { green pepper: 6, parsley: 2 }
   estimates:
     fructans: 2 Raw onion is chopped all through it, and even a few spoonfuls bring fructans.
+shawarma:
+  id: 32042
+  also: [lamb shawarma, beef shawarma, shawarma wrap]
+  portion: 300 g, 1 wrap
+  roles: handheld meal
+  made: { flatbread: 28, beef: 22, lamb: 22, tahini sauce: 9, tomato: 8, onion: 6, pickled turnip: 4, vinegar: 1, garlic: 0.7, baharat: 0.7 }
+  often: { hummus: 7, yoghurt: 4, mayonnaise: 4 }
+shashlik:
+  id: 32043
+  also: [shashlyk, pork shashlik, šašlykas]
+  portion: 180 g, 2 skewers
+  roles: roast or grill
+  made: { pork: 105, onion: 12, vinegar: 2, vegetable oil: 2, salt: 1, black pepper: 0.3 }
+  often: { lamb: 50, beef: 50, kefir: 7, mayonnaise: 4, garlic: 0.7, paprika: 0.4 }
+  tips:
+    pork: In eastern Europe it is usually pork, and in Central Asia usually lamb, so ask.

@@ -44,6 +44,8 @@ cream of chicken soup:
   made: { chicken stock: 68, milk: 10, chicken: 8, cream: 6, wheat flour: 3, onion: 3, butter: 2 }
   often: { cornflour: 2, yeast extract: 0.3 }
   rows: { cofid: 17-695 }
+  ignore:
+    cofid fructose: The table gives next to no glucose, though the onion in this dish holds more glucose than fructose, so the excess is not real.
 mushroom soup:
   id: 26006
   also: [cream of mushroom soup]
@@ -53,6 +55,8 @@ mushroom soup:
   made: { vegetable stock: 52, mushroom: 22, milk: 10, cream: 7, onion: 5, butter: 2, wheat flour: 2 }
   often: { chicken stock: 30, cornflour: 1.5, garlic: 0.4 }
   rows: { cofid: 17-635, nickel: soup-cream-of-mushroom-canned-condensed-prepared-with-water, oxalate: soup-cream-of-mushroom-canned-2-milk-added-2023 = 1 x 174540/1 }
+  ignore:
+    cofid fructose: The excess over glucose is no larger than the table's rounding, and the usual ingredients hold more glucose than fructose.
   tips:
     mannitol: Most of the mannitol comes from the mushrooms. Oyster mushrooms make a gentler soup.
 vegetable soup:
@@ -134,7 +138,6 @@ lentil soup:
     galactans: Rinsed canned lentils hold fewer galactans than dried ones cooked in the soup.
 pumpkin soup:
   id: 26015
-  also: [cream of pumpkin soup]
   portion: 300 g, 1 bowl
   wiki: Squash soup
   roles: soup
@@ -339,6 +342,8 @@ mulligatawny:
   made: { chicken stock: 58, red lentils: 12, onion: 7, carrot: 6, apple: 6, white rice: 6, tomato paste: 2, butter: 1.5, curry powder: 1, garlic: 0.5 }
   often: { beef: 4, wheat flour: 2, coconut milk: 6, cornflour: 1 }
   rows: { cofid: 17-813 }
+  estimates:
+    galactans: 1 The lentils cook in the soup, so none of their galactans drain away.
 goulash soup:
   id: 26039
   also: [gulyás, Gulaschsuppe]
@@ -419,7 +424,7 @@ coleslaw:
   portion: 80 g, 2 heaped tablespoons
   roles: side salad
   made: { cabbage: 55, mayonnaise: 28, carrot: 15, sugar: 1, vinegar: 1 }
-  often: { onion: 4, cream: 3 }
+  often: { onion: 4, cream: 3, celery seed: 0.1 }
   rows: { oxalate: coleslaw-fast-food-2023 = 0.5 x 170300/1 }
   estimates:
     fructans: 1 Often made with a little onion, which is rich in fructans.
@@ -432,7 +437,7 @@ cabbage salad:
   wiki: Coleslaw
   roles: side salad
   made: { cabbage: 85, vegetable oil: 6, vinegar: 6, sugar: 2, caraway seeds: 0.2 }
-  often: { onion: 6, bacon: 4 }
+  often: { onion: 6, bacon: 4, celery seed: 0.1 }
   rows: { bls: X238310 }
   estimates:
     fructans: 1 Often made with a little onion, which is rich in fructans.
@@ -528,7 +533,10 @@ egg mayonnaise:
   wiki: Egg salad
   roles: [side salad, egg]
   made: { egg: 77, mayonnaise: 23 }
-  often: { mustard: 1, chives: 1 }
+  often: { mustard: 1, chives: 1, onion: 3 }
+  rows: { frida: 1947 }
+  estimates:
+    fructans: 1 Often made with a little onion, which is rich in fructans.
   risks:
     celery: Many recipes add a little chopped celery.
 tuna salad:
@@ -552,6 +560,7 @@ chicken salad:
   roles: main salad
   made: { chicken breast: 80, mayonnaise: 24, celery: 10 }
   often: { onion: 4, Dijon mustard: 1, grapes: 8, almonds: 3, sour cream: 5 }
+  rows: { frida: 1942 }
   estimates:
     fructans: 1 Often made with a little onion, which is rich in fructans.
 coronation chicken:

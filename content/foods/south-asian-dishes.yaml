@@ -6,6 +6,10 @@ chicken curry:
   made: { chicken: 45, onion: 20, tomato: 15, vegetable oil: 5, garlic: 1.5, fresh ginger: 1, ground coriander: 0.7, salt: 0.7, garam masala: 0.5, chilli powder: 0.4, turmeric: 0.3, water: 10 }
   often: { yoghurt: 5, ghee: 3, cashews: 2, mustard seeds: 0.2 }
   rows: { cofid: 19-322 }
+  ignore:
+    cofid fructose: The excess over glucose is no larger than the table's rounding, and the usual ingredients hold more glucose than fructose.
+  risks:
+    peanuts: Some takeaways use ground peanuts in place of other nuts.
   tips:
     fructans: Restaurants start most curries from one onion base, so the onion cannot be left out. At home, use garlic-infused oil and spring onion greens.
 chicken tikka masala:
@@ -16,6 +20,8 @@ chicken tikka masala:
   made: { chicken: 40, canned tomato: 20, onion: 14, cream: 9, yoghurt: 7, vegetable oil: 4, sugar: 1, garlic: 1, fresh ginger: 1, garam masala: 0.7, salt: 0.7, paprika: 0.5, chilli powder: 0.3 }
   often: { cashews: 3, ground almonds: 2, ghee: 2, cornflour: 1, mustard oil: 0.5 }
   rows: { cofid: 19-296 }
+  ignore:
+    cofid fructose: The table shows more fructose than glucose, but the usual ingredients could not supply that excess.
   risks:
     peanuts: Some takeaways use ground peanuts in place of almonds.
   tips:
@@ -42,6 +48,7 @@ chicken korma:
   rows: { cofid: 19-565 }
   risks:
     peanuts: Some takeaways use ground peanuts in place of almonds.
+    mustard: Bought pastes and sauces for this dish often include mustard.
   tips:
     peanuts: Ask what the nut powder is made of, as almond powder is sometimes mixed with peanut.
 vegetable korma:
@@ -54,6 +61,7 @@ vegetable korma:
   often: { coconut: 4, paneer: 4, ground almonds: 2, ghee: 2, sultanas: 1.5 }
   risks:
     peanuts: Some takeaways use ground peanuts in place of almonds.
+    mustard: Bought pastes and sauces for this dish often include mustard.
 chicken jalfrezi:
   id: 29006
   also: [jalfrezi]
@@ -131,6 +139,8 @@ lamb rogan josh:
   made: { lamb: 45, onion: 16, tomato: 12, yoghurt: 10, vegetable oil: 4, garlic: 1.2, fresh ginger: 1, chilli powder: 0.8, salt: 0.7, garam masala: 0.6, fennel seeds: 0.3, water: 8 }
   often: { ghee: 3, mustard oil: 2, ground almonds: 1.5, asafoetida: 0.05 }
   rows: { cofid: 19-595 }
+  risks:
+    peanuts: Some takeaways use ground peanuts in place of other nuts.
   tips:
     dairy: Yoghurt is cooked into the sauce, even though it does not look creamy.
 lamb curry:
@@ -151,6 +161,8 @@ beef curry:
   made: { beef: 45, onion: 20, canned tomato: 15, vegetable oil: 4, curry powder: 1.5, garlic: 1.2, fresh ginger: 1, salt: 0.7, chilli powder: 0.4, water: 11 }
   often: { beef stock: 10, yoghurt: 5, ghee: 2, wheat flour: 1 }
   rows: { cofid: 19-488 }
+  ignore:
+    cofid fructose: The excess over glucose is no larger than the table's rounding, and the usual ingredients hold more glucose than fructose.
 keema:
   id: 29017
   also: [keema matar, kheema, qeema, keema curry]
@@ -187,6 +199,8 @@ prawn curry:
   made: { prawns: 35, onion: 22, tomato: 18, vegetable oil: 6, garlic: 1.2, fresh ginger: 1, salt: 0.7, ground coriander: 0.6, chilli powder: 0.5, turmeric: 0.3, water: 15 }
   often: { coconut milk: 12, ghee: 2, mustard seeds: 0.3 }
   rows: { cofid: 16-333 }
+  ignore:
+    cofid fructose: The excess over glucose is no larger than the table's rounding, and the usual ingredients hold more glucose than fructose.
 fish curry:
   id: 29021
   also: [Goan fish curry, Kerala fish curry, meen curry, machher jhol]
@@ -196,6 +210,8 @@ fish curry:
   made: { white fish: 42, onion: 14, tomato: 12, vegetable oil: 4, garlic: 1, fresh ginger: 1, chilli powder: 0.7, salt: 0.7, ground coriander: 0.6, turmeric: 0.3, water: 24 }
   often: { king mackerel: 20, coconut milk: 18, mustard oil: 2, ghee: 2, tamarind paste: 1.5, mustard seeds: 0.3 }
   rows: { cofid: 16-364 }
+  ignore:
+    cofid fructose: The table shows more fructose than glucose, but the usual ingredients could not supply that excess.
   tips:
     histamine: Ask which fish is used. Kingfish, mackerel and sardines form histamine much faster than white fish.
 egg curry:
@@ -244,6 +260,10 @@ chicken biryani:
   made: { basmati rice: 54, chicken: 25, onion: 10, yoghurt: 6, ghee: 3, vegetable oil: 2, garlic: 0.8, fresh ginger: 0.8, salt: 0.7, garam masala: 0.6, mint: 0.5, chilli powder: 0.3 }
   often: { tomato: 4, milk: 1.5, cashews: 1.5, sultanas: 1 }
   rows: { cofid: 19-454 }
+  ignore:
+    cofid fructose: The table shows more fructose than glucose, but the usual ingredients could not supply that excess.
+  risks:
+    mustard: Bought pastes and sauces for this dish often include mustard.
   tips:
     treeNuts: Fried cashews or almonds are often layered through the rice, so ask before it is served.
 lamb biryani:
@@ -255,6 +275,8 @@ lamb biryani:
   made: { basmati rice: 54, lamb: 25, onion: 10, yoghurt: 6, ghee: 4, garlic: 0.8, fresh ginger: 0.8, salt: 0.7, garam masala: 0.6, mint: 0.5, chilli powder: 0.3 }
   often: { tomato: 4, milk: 1.5, almonds: 1.5, sultanas: 1 }
   rows: { cofid: 19-591 }
+  risks:
+    mustard: Bought pastes and sauces for this dish often include mustard.
 vegetable biryani:
   id: 29028
   also: [veg biryani, vegetable pulao]
@@ -263,6 +285,8 @@ vegetable biryani:
   roles: rice dish
   made: { basmati rice: 55, onion: 10, carrot: 7, peeled potato: 7, cauliflower: 6, peas: 5, yoghurt: 5, ghee: 3, garlic: 0.8, fresh ginger: 0.8, salt: 0.7, garam masala: 0.6, chilli powder: 0.3 }
   often: { cashews: 1.5, sultanas: 1 }
+  risks:
+    mustard: Bought pastes and sauces for this dish often include mustard.
 pilau rice:
   id: 29029
   also: [pulao, pilau, pulav]
@@ -270,8 +294,12 @@ pilau rice:
   wiki: Pilaf
   roles: [side dish, cooked grain]
   made: { basmati rice: 89, onion: 8, vegetable oil: 2.5, salt: 0.5, cumin: 0.3, cardamom: 0.1, turmeric: 0.1, cloves: 0.05 }
-  often: { ghee: 2 }
+  often: { ghee: 2, chicken stock: 10 }
   rows: { cofid: 11-968 }
+  estimates:
+    fructans: 2 The rice is cooked with fried onion, whose fructans soak into the grains.
+  risks:
+    treeNuts: Pulao is often scattered with fried cashews or almonds.
   tips:
     dairy: It is often fried in ghee or butter. Plain boiled rice is not.
 jeera rice:
@@ -280,7 +308,9 @@ jeera rice:
   portion: 180 g, 1 side portion
   roles: [side dish, cooked grain]
   made: { basmati rice: 96, ghee: 3, cumin: 0.7, salt: 0.5 }
-  often: { green chilli: 0.5 }
+  often: { green chilli: 0.5, onion: 5 }
+  estimates:
+    fructans: 1 Often made with a little onion, which is rich in fructans.
 lemon rice:
   id: 29031
   also: [chitranna]
@@ -303,7 +333,7 @@ khichdi:
   wiki: Khichdi (dish)
   roles: rice dish
   made: { white rice: 45, moong dal: 28, ghee: 3, salt: 0.6, cumin: 0.3, turmeric: 0.2, water: 23 }
-  often: { onion: 5, fresh ginger: 0.5, green chilli: 0.4, asafoetida: 0.03 }
+  often: { onion: 5, fresh ginger: 0.5, green chilli: 0.4, asafoetida: 0.03, mustard seeds: 0.2 }
   rows: { cofid: 15-528 }
   tips:
     galactans: Make it with more rice and less dal to bring the galactans down.
@@ -315,6 +345,8 @@ dal:
   made: { red lentils: 35, toor dal: 20, onion: 9, tomato: 8, vegetable oil: 3, garlic: 1.2, salt: 0.7, fresh ginger: 0.6, green chilli: 0.5, cumin: 0.4, turmeric: 0.3, water: 21 }
   often: { ghee: 3, mustard seeds: 0.2, asafoetida: 0.03 }
   rows: { cofid: 15-758 }
+  ignore:
+    cofid fructose: The excess over glucose is no larger than the table's rounding, and the usual ingredients hold more glucose than fructose.
   tips:
     gluten: Lentils have no gluten, but the hing in the spiced oil is usually cut with wheat flour.
 dal makhani:
@@ -334,6 +366,8 @@ chana masala:
   made: { chickpeas: 52, tomato: 16, onion: 15, vegetable oil: 4, garlic: 1, fresh ginger: 1, salt: 0.7, garam masala: 0.6, cumin: 0.4, chilli powder: 0.4, amchur: 0.3, water: 9 }
   often: { ghee: 2, asafoetida: 0.03 }
   rows: { cofid: 15-108 }
+  risks:
+    mustard: North Indian and Bengali cooks often use mustard oil.
   tips:
     galactans: Rinsed canned chickpeas hold fewer galactans than those boiled from dry.
 rajma:
@@ -344,6 +378,8 @@ rajma:
   made: { kidney beans: 48, tomato: 18, onion: 14, vegetable oil: 3, garlic: 1, fresh ginger: 1, salt: 0.7, garam masala: 0.5, cumin: 0.4, chilli powder: 0.4, water: 13 }
   often: { ghee: 2, asafoetida: 0.03 }
   rows: { cofid: 15-146 }
+  risks:
+    mustard: North Indian and Bengali cooks often use mustard oil.
 sambar:
   id: 29038
   also: [sambhar, sambaar]
@@ -353,6 +389,8 @@ sambar:
   made: { toor dal: 25, tomato: 9, onion: 8, carrot: 6, aubergine: 5, moringa pods: 4, vegetable oil: 2, tamarind paste: 1.5, sambar powder: 1.3, salt: 0.7, mustard seeds: 0.3, curry leaves: 0.2, asafoetida: 0.04, water: 37 }
   often: { ghee: 1, sesame oil: 1 }
   rows: { cofid: 12-467 }
+  estimates:
+    fructans: 2 Onion or shallot simmers in the broth, and its fructans dissolve into it.
 rasam:
   id: 29039
   also: [saaru, chaaru]
@@ -387,6 +425,8 @@ matar paneer:
   roles: curry
   made: { paneer: 25, peas: 22, tomato: 20, onion: 15, vegetable oil: 4, garlic: 1, fresh ginger: 1, salt: 0.7, garam masala: 0.5, chilli powder: 0.4, turmeric: 0.2, water: 10 }
   often: { cream: 4, cashews: 3, asafoetida: 0.03 }
+  risks:
+    peanuts: Some takeaways use ground peanuts in place of other nuts.
 paneer butter masala:
   id: 29043
   also: [paneer makhani, shahi paneer, paneer tikka masala, paneer curry]
@@ -395,6 +435,8 @@ paneer butter masala:
   roles: curry
   made: { paneer: 32, tomato: 32, onion: 11, cream: 8, butter: 5, cashews: 4, garlic: 1, fresh ginger: 1, sugar: 1, salt: 0.7, garam masala: 0.5, chilli powder: 0.5, dried fenugreek leaves: 0.2, water: 3 }
   often: { yoghurt: 4 }
+  risks:
+    peanuts: Some takeaways use ground peanuts in place of other nuts.
 paneer tikka:
   id: 29044
   also: [tandoori paneer]
@@ -409,6 +451,8 @@ malai kofta:
   roles: curry
   made: { peeled potato: 20, tomato: 20, paneer: 15, onion: 14, cream: 9, vegetable oil: 7, cashews: 5, cornflour: 2, garlic: 0.8, fresh ginger: 0.8, salt: 0.7, garam masala: 0.5, chilli powder: 0.4, water: 5 }
   often: { wheat flour: 2, raisins: 1.5 }
+  risks:
+    peanuts: Some takeaways use ground peanuts in place of other nuts.
 vegetable curry:
   id: 29046
   also: [veg curry, mixed vegetable curry, sabzi, sabji]
@@ -456,7 +500,7 @@ sarson ka saag:
   rows: { cofid: 15-683 }
 baingan bharta:
   id: 29051
-  also: [aubergine curry, eggplant curry, brinjal bhaji]
+  also: [baingan ka bharta]
   portion: 200 g, 1 bowl
   roles: [curry, side dish]
   made: { aubergine: 68, onion: 17, tomato: 17, vegetable oil: 5, garlic: 1.2, green chilli: 0.8, salt: 0.7, cumin: 0.4 }
@@ -477,7 +521,7 @@ vegetable samosa:
   wiki: Samosa
   roles: small bite
   made: { peeled potato: 42, wheat flour: 25, vegetable oil: 13, peas: 8, onion: 5, salt: 0.9, fresh ginger: 0.6, green chilli: 0.6, cumin: 0.5, garam masala: 0.5, water: 4 }
-  often: { ghee: 2, cashews: 1, mustard seeds: 0.2, asafoetida: 0.03 }
+  often: { ghee: 2, cashews: 1, mustard seeds: 0.2, asafoetida: 0.03, peanuts: 1.5 }
   rows: { cofid: 15-305 }
   tips:
     galactans: The peas bring the galactans, so a plain potato filling is gentler.
@@ -490,6 +534,8 @@ meat samosa:
   made: { lamb mince: 40, wheat flour: 26, onion: 14, vegetable oil: 13, salt: 0.9, garlic: 0.8, fresh ginger: 0.7, green chilli: 0.6, garam masala: 0.6 }
   often: { beef mince: 20, peas: 4, ghee: 2, egg: 2 }
   rows: { cofid: 19-326 }
+  ignore:
+    cofid fructose: The table gives next to no glucose, though the onion in this dish holds more glucose than fructose, so the excess is not real.
 onion bhaji:
   id: 29055
   also: [onion pakora, kanda bhaji, bhaji]
@@ -499,6 +545,8 @@ onion bhaji:
   made: { onion: 62, gram flour: 26, vegetable oil: 14, fresh coriander: 1, salt: 0.9, chilli powder: 0.5, cumin: 0.5, turmeric: 0.3 }
   often: { wheat flour: 5, egg: 4, asafoetida: 0.03 }
   rows: { cofid: 15-828 }
+  risks:
+    mustard: North Indian and Bengali cooks often use mustard oil.
   tips:
     gluten: The batter is gram flour, but some kitchens add wheat flour or share the fryer with samosas.
 vegetable pakora:
@@ -510,6 +558,10 @@ vegetable pakora:
   made: { gram flour: 28, peeled potato: 22, onion: 20, vegetable oil: 14, spinach: 8, cauliflower: 8, salt: 0.9, chilli powder: 0.5, ajwain: 0.3 }
   often: { wheat flour: 4, asafoetida: 0.03 }
   rows: { cofid: 15-620 }
+  ignore:
+    cofid fructose: The table shows more fructose than glucose, but the usual ingredients could not supply that excess.
+  risks:
+    mustard: North Indian and Bengali cooks often use mustard oil.
 dosa:
   id: 29057
   also: [plain dosa, dosai, thosai]
@@ -578,6 +630,8 @@ pani puri:
   roles: small bite
   made: { peeled potato: 22, semolina: 12, chickpeas: 10, tamarind chutney: 6, vegetable oil: 5, mint: 1, fresh coriander: 1, chaat masala: 0.7, green chilli: 0.6, water: 42 }
   often: { onion: 5 }
+  estimates:
+    fructans: 2 The shells are wheat and the filling often has raw onion, so the fructans add up over a plateful.
 bhel puri:
   id: 29065
   also: [bhel]
@@ -626,3 +680,22 @@ kottu roti:
   roles: stir-fry
   made: { paratha: 38, chicken curry: 26, egg: 11, cabbage: 7, onion: 7, leek: 5, carrot: 5, green chilli: 1, curry powder: 0.5 }
   often: { soy sauce: 1 }
+aubergine curry:
+  id: 29071
+  also: [eggplant curry, brinjal bhaji, brinjal curry]
+  portion: 220 g, 1 bowl
+  wiki: Curry
+  roles: [curry, side dish]
+  made: { aubergine: 56, onion: 17, tomato: 15, vegetable oil: 7, garlic: 1, fresh ginger: 0.8, salt: 0.7, ground coriander: 0.6, chilli powder: 0.4, turmeric: 0.3, water: 2 }
+  often: { coconut milk: 10, yoghurt: 4, peanuts: 3, sesame seeds: 2, ghee: 2, mustard seeds: 0.3, asafoetida: 0.03 }
+  tips:
+    peanuts sesame: Hyderabadi and other southern versions are thickened with ground peanuts and sesame.
+rava dosa:
+  id: 29072
+  also: [semolina dosa, sooji dosa]
+  portion: 120 g, 1 large dosa
+  roles: flatbread
+  made: { semolina: 19, rice flour: 17, wheat flour: 8, onion: 8, vegetable oil: 7, green chilli: 1, salt: 0.8, cumin: 0.4, water: 39 }
+  often: { yoghurt: 6, ghee: 3, cashews: 1.5, mustard seeds: 0.2, asafoetida: 0.03 }
+  tips:
+    gluten wheat: Rava is wheat semolina. Plain dosa is made from rice and urad dal.
