@@ -10,10 +10,16 @@ const banned = (...groups) => ({
 export default defineConfig([
   globalIgnores(["dist/", "dist-*/", "**/.expo/", "test-results/"]),
   expo,
-  { rules: { "import/named": "error", "no-shadow": "error" } },
+  {
+    rules: {
+      "import/named": "error",
+      "no-shadow": "error",
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
+    },
+  },
   { ignores: ["src/**"], languageOptions: { globals: globals.node } },
   {
-    files: ["**/*.test.js", "test/jestSetup.js"],
+    files: ["**/*.test.js", "test/{jestSetup,renderApp}.js"],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
 

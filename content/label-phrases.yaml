@@ -91,7 +91,7 @@ filler: [
   northern, southern, ocean, sea, mountain, garden, local, imported, country, oak, beech, beechwood, hickory, applewood, mesquite,
   hardwood, wood,
   # Allergen advice that names no allergen of this product
-  for allergens, for allergen information, for allergy advice, including cereals containing gluten,
+  for allergens, for allergen information, for allergy advice,
   for allergens including cereals containing gluten, other allergens including, see ingredients,
   see ingredient list, see ingredients in bold, see highlighted ingredients, see underlined ingredients,
   see capitalised ingredients, see the ingredients, ingredients in bold, allergens in bold, allergens are, see, bold, capitals,

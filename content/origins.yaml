@@ -9,6 +9,7 @@ other animal: { allergens: [] }
 distilled: { allergens: [] }
 wheat: { allergens: [wheat, gluten], comment: "Comes from a kind of wheat, so it holds gluten and the other wheat proteins." }
 refined wheat: { allergens: [wheat], comment: "Comes from wheat. Refining removes nearly all the gluten, but traces of wheat protein can remain." }
+gluten grain: { allergens: [gluten], comment: "Comes from a gluten grain: wheat, barley or rye." }
 barley: { allergens: [gluten], comment: "Comes from barley, one of the gluten grains." }
 rye: { allergens: [gluten], comment: "Comes from rye, one of the gluten grains." }
 soy: { allergens: [soy], comment: Comes from soya beans. }

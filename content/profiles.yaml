@@ -1,5 +1,5 @@
 # In the order shown. Ids are permanent: users' settings and overrides are keyed by them.
-fodmap: { group: fodmap, name: Low FODMAP, description: "All the fermentable carbohydrates together, for IBS." }
+fodmap: { group: fodmap, name: FODMAPs, description: "The whole low FODMAP diet, for IBS." }
 fructose: { group: fodmap, name: Fructose, description: "For fructose malabsorption. Not for hereditary fructose intolerance." }
 lactose: { group: fodmap, name: Lactose, description: "The sugar in milk. For a milk allergy, choose Dairy." }
 sorbitol: { group: fodmap, name: Sorbitol, description: "A sugar alcohol in stone fruit, pears and sugar-free sweets." }

@@ -1,10 +1,12 @@
 import fs from "node:fs";
 import path from "node:path";
 import { parse as parseCsv } from "csv-parse/sync";
-import { parse as parseYaml } from "yaml";
+import { CORE_SCHEMA, load } from "js-yaml";
 
 export const readCsv = (file) =>
   parseCsv(fs.readFileSync(file), { columns: true, bom: true, skip_empty_lines: true });
+
+export const parseYaml = (text) => load(text, { schema: CORE_SCHEMA });
 
 export const readYaml = (file) => parseYaml(fs.readFileSync(file, "utf8"));
 

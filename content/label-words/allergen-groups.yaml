@@ -5,7 +5,7 @@ gluten:
      not suitable for celiacs, unsuitable for coeliacs, not gluten-free]
   like: wheat gluten
   portion: 2 g, in a serving
-  is: barley
+  is: gluten grain
   risks:
     wheat: Gluten on a label most often comes from wheat.
   tips:

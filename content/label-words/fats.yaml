@@ -114,7 +114,7 @@ vegetable monoglycerides:
     soy: The fat is sometimes soya oil.
 vegetable glycerol:
   also: [vegetable glycerin]
-  like: glycerine
+  like: vegetable glycerine
   portion: 2 g, in a serving
   is: plant
   risks: {}

@@ -1,16 +1,21 @@
 import path from "node:path";
 import { ALLERGEN_PROFILES, PROFILE_IDS } from "../../src/rules/profiles.js";
-import { nameKey } from "../../src/rules/search/words.js";
+import { fold, nameKey, wordsOf } from "../../src/rules/search/words.js";
 
 const namesOf = ({ phrase, entry }) => [phrase, ...(entry.also ?? [])];
 
-/** A name that led to two entries would give a label whichever came first. */
+/**
+ * A name that led to two entries would give a label whichever came first. Two one-word synonyms may
+ * differ by spelling alone, as "pepper" and "peppers" do: search and labels tell those apart.
+ */
 export function checkNames(entries, problems) {
   const owners = new Map();
   for (const food of entries) {
     for (const name of namesOf(food)) {
-      const owner = owners.get(nameKey(name)) ?? food;
-      if (owner !== food) problems.add(food.file, food.phrase, `the name "${name}" also belongs to ${owner.phrase}`);
+      const claim = { food, word: name !== food.phrase && wordsOf(name).length === 1 && fold(name) };
+      const owner = owners.get(nameKey(name)) ?? claim;
+      const isToldApart = owner.word && claim.word && owner.word !== claim.word;
+      if (owner.food !== food && !isToldApart) problems.add(food.file, food.phrase, `the name "${name}" also belongs to ${owner.food.phrase}`);
       owners.set(nameKey(name), owner);
     }
   }

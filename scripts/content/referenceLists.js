@@ -1,11 +1,10 @@
 import fs from "node:fs";
 import path from "node:path";
-import { parse as parseYaml } from "yaml";
 import { z } from "zod/v3";
 import { ALLERGEN_PROFILES, PROFILE_IDS } from "../../src/rules/profiles.js";
 import { OFTEN_RATING } from "../../src/rules/rating/mixture.js";
 import { parseENumber } from "../../src/rules/search/eNumbers.js";
-import { filesIn, readYaml } from "../files.js";
+import { filesIn, parseYaml, readYaml } from "../files.js";
 import { prose } from "./entrySchema.js";
 
 const ADRENALINE_NOTICE = "adrenaline is never withheld in an emergency";

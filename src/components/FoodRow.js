@@ -8,7 +8,7 @@ import Icon from "./Icon.js";
 import IconDisc from "./IconDisc.js";
 import ListCard from "./ListCard.js";
 import RatingBadge from "./RatingBadge.js";
-import { ratingWords, spokenRating } from "./ratingWords.js";
+import { allergenWarning, ratingWords, spokenRating } from "./ratingWords.js";
 import Row from "./Row.js";
 import Tag from "./Tag.js";
 import Text from "./Text.js";
@@ -17,10 +17,10 @@ const MARK_ICONS = { starred: "star", noted: "stickyNote", overridden: "pencil" 
 
 function rowState({ catalogue, marks, settings }, food) {
   const rated = combinedRating(food, settings.activeProfileIds, marks.overrides.get(food.id));
-  const namesDecider = rated.rating > 0 && !rated.isIncomplete && settings.activeProfileIds.length > 1;
+
   return {
     ...rated,
-    deciderName: namesDecider ? catalogue.profiles.get(rated.deciderId).name : undefined,
+    deciderName: rated.rating > 0 ? catalogue.profiles.get(rated.deciderId).name : undefined,
     category: catalogue.categories.get(food.categoryId),
     starred: marks.starredIds.has(food.id),
     noted: marks.notedIds.has(food.id),
@@ -28,8 +28,8 @@ function rowState({ catalogue, marks, settings }, food) {
   };
 }
 
-/** `values` is the line of raw data that stands in when no profile is active. */
-export default memo(function FoodRow({ food, values, isInset, onPress }) {
+/** `values` is the raw data shown when no profile is active, and `alias` the synonym that a search found. */
+export default memo(function FoodRow({ food, values, alias, isInset, onPress }) {
   const { t } = useTranslation();
   const state = useApp(useShallow((app) => rowState(app, food)));
   const { rating, isIncomplete, deciderName, category } = state;
@@ -48,12 +48,17 @@ export default memo(function FoodRow({ food, values, isInset, onPress }) {
     <ListCard isInset={isInset} label={spoken.filter(Boolean).join(", ")} onPress={() => onPress(food)}>
       <IconDisc name={category.icon} />
       <Fill>
-        <Text variant="strong">{food.name}</Text>
-        <Text variant="small" quiet numberOfLines={1}>
-          {rating === null ? category.name : `${category.name} · ${deciderName ?? ratingWords(t, state)}`}
+        <Text variant="strong">
+          {food.name}
+          {alias && <Text variant="small" quiet>{` (${alias})`}</Text>}
+        </Text>
+        <Text variant="small" quiet>
+          {rating === null
+            ? category.name
+            : `${category.name} · ${allergenWarning(t, state, deciderName) ?? ratingWords(t, state)}`}
         </Text>
         {values && (
-          <Text variant="small" quiet numberOfLines={1}>
+          <Text variant="small" quiet>
             {values}
           </Text>
         )}

@@ -18,6 +18,7 @@ export default function Segments({ label, values, wording, value, onChange }) {
       accessibilityLabel: needsState ? t("common.selected", { words }) : words,
       labelStyle: styles.label,
       labelMaxFontSizeMultiplier: 1.3,
+      testID: "segment",
     };
   });
   return (

@@ -12,13 +12,10 @@ import check from "lucide-react-native/icons/check";
 import cheese from "lucide-react-native/icons/cheese";
 import chefHat from "lucide-react-native/icons/chef-hat";
 import chevronRight from "lucide-react-native/icons/chevron-right";
-import circleCheck from "lucide-react-native/icons/circle-check";
 import circleQuestionMark from "lucide-react-native/icons/circle-question-mark";
-import circleX from "lucide-react-native/icons/circle-x";
 import clipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import coffee from "lucide-react-native/icons/coffee";
 import cookingPot from "lucide-react-native/icons/cooking-pot";
-import database from "lucide-react-native/icons/database";
 import download from "lucide-react-native/icons/download";
 import droplet from "lucide-react-native/icons/droplet";
 import droplets from "lucide-react-native/icons/droplets";
@@ -35,7 +32,6 @@ import handPlatter from "lucide-react-native/icons/hand-platter";
 import hexagon from "lucide-react-native/icons/hexagon";
 import info from "lucide-react-native/icons/info";
 import leaf from "lucide-react-native/icons/leaf";
-import lock from "lucide-react-native/icons/lock";
 import milk from "lucide-react-native/icons/milk";
 import nut from "lucide-react-native/icons/nut";
 import pencil from "lucide-react-native/icons/pencil";
@@ -55,12 +51,12 @@ import soup from "lucide-react-native/icons/soup";
 import sprout from "lucide-react-native/icons/sprout";
 import star from "lucide-react-native/icons/star";
 import stickyNote from "lucide-react-native/icons/sticky-note";
-import sunMoon from "lucide-react-native/icons/sun-moon";
 import sunrise from "lucide-react-native/icons/sunrise";
 import trash2 from "lucide-react-native/icons/trash-2";
 import triangleAlert from "lucide-react-native/icons/triangle-alert";
 import undo2 from "lucide-react-native/icons/undo-2";
 import upload from "lucide-react-native/icons/upload";
+import user from "lucide-react-native/icons/user";
 import utensils from "lucide-react-native/icons/utensils";
 import vegan from "lucide-react-native/icons/vegan";
 import wheat from "lucide-react-native/icons/wheat";
@@ -81,13 +77,10 @@ export const ICONS = {
   cheese,
   chefHat,
   chevronRight,
-  circleCheck,
   circleQuestionMark,
-  circleX,
   clipboardPaste,
   coffee,
   cookingPot,
-  database,
   download,
   droplet,
   droplets,
@@ -104,7 +97,6 @@ export const ICONS = {
   hexagon,
   info,
   leaf,
-  lock,
   milk,
   nut,
   pencil,
@@ -124,12 +116,12 @@ export const ICONS = {
   sprout,
   star,
   stickyNote,
-  sunMoon,
   sunrise,
   trash2,
   triangleAlert,
   undo2,
   upload,
+  user,
   utensils,
   vegan,
   wheat,

@@ -9,6 +9,12 @@ export function ratingWords(t, { rating, deciderId, isIncomplete }) {
   );
 }
 
+/** "Contains dairy", or undefined unless the rating warns of an allergen. */
+export const allergenWarning = (t, { rating, deciderId }, names) =>
+  rating >= 2 && isAllergen(deciderId)
+    ? t(`rating.named.${rating}`, { allergens: names.toLowerCase() })
+    : undefined;
+
 export const spokenRating = (t, rated) =>
   rated.rating === null
     ? ratingWords(t, rated)

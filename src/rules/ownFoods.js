@@ -20,9 +20,8 @@ function rateRecipe({ name, servings, ingredients }, catalogueFoods) {
     food: catalogueFoods.get(foodId) ?? { phrase, values: {}, ratings: {}, evidence: {} },
     share: (grams / totalGrams) * 100,
   }));
-  const isProduce = parts.every(({ food }) => food.isProduce);
   return {
-    ...rateFood({ phrase: name, portionGrams: totalGrams / servings, isProduce, parts }),
+    ...rateFood({ phrase: name, portionGrams: totalGrams / servings, parts }),
     missingIngredients: ingredients
       .filter(({ foodId }) => !catalogueFoods.has(foodId))
       .map((missing) => missing.name),

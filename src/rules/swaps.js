@@ -1,6 +1,7 @@
 import { combinedRating } from "./combinedRating.js";
 
 const MOST_SWAPS = 5;
+const MOST_OF_A_KIND = 3;
 
 const lastWord = ({ name }) => name.toLowerCase().split(" ").at(-1);
 
@@ -12,6 +13,13 @@ function distance(food, candidate, jobOf) {
   );
   const gap = Math.min(...gaps);
   return gap < Infinity && lastWord(food) === lastWord(candidate) ? gap - 0.5 : gap;
+}
+
+// A fourth kind of pasta helps less than rice noodles do.
+function varied(ranked) {
+  const isSurplus = (food, position) =>
+    ranked.slice(0, position).filter((other) => lastWord(other) === lastWord(food)).length >= MOST_OF_A_KIND;
+  return [...ranked.filter((food, position) => !isSurplus(food, position)), ...ranked.filter(isSurplus)];
 }
 
 /**
@@ -32,5 +40,5 @@ export function findSwaps(food, { foods, roleGroups, profileIds, overrides }) {
   }
   const sameRole = closest((role) => role);
   const found = sameRole.length > 0 ? sameRole : closest((role) => roleGroups.get(role));
-  return found.slice(0, MOST_SWAPS).map(({ candidate }) => candidate);
+  return varied(found.slice(0, MOST_SWAPS * 3).map(({ candidate }) => candidate)).slice(0, MOST_SWAPS);
 }

@@ -45,7 +45,7 @@ export function readBackup(bytes) {
   const version = checked(z.number().int().positive(), file.version, "version");
   if (version > BACKUP_VERSION) throw new BackupRefusal("newer");
 
-  const lists = version === 1 ? { ...file, stars: [], ownFoods: [] } : file;
+  const lists = version === 1 ? { stars: [], ownFoods: [], ...file } : file;
   const entries = perCollection((collection) =>
     checked(z.array(z.unknown()), lists[collection], collection).map((entry, index) =>
       checked(ENTRY_SCHEMAS[collection], entry, `${collection}, entry ${index + 1}`),

@@ -2,7 +2,7 @@ import { packRatings } from "../combinedRating.js";
 import { PROFILE_IDS } from "../profiles.js";
 import { indexByNumber } from "../search/eNumbers.js";
 import { namesOf } from "../search/lists.js";
-import { nameKey, stem, wordsOf } from "../search/words.js";
+import { fold, nameKey, stem, wordsOf } from "../search/words.js";
 
 const SHORTEST_INNER_HINT = 4;
 
@@ -13,6 +13,21 @@ function additiveTerm(additive) {
   const listed = new Map(additive.ratings.map((entry) => [entry.profileId, entry]));
   const ratings = Object.fromEntries(PROFILE_IDS.map((id) => [id, listed.get(id) ?? { rating: 0 }]));
   return { kind: "additive", item: { ...additive, packedRatings: packRatings(ratings) } };
+}
+
+/** Foods that only spelling tells apart, by that spelling: "pepper" is the spice and "peppers" the vegetable. */
+function lookAlikes(foodTerms) {
+  const byStem = new Map();
+  for (const term of foodTerms) {
+    for (const word of namesOf(term.item)
+      .filter((name) => !name.includes(" "))
+      .map(fold)) {
+      byStem.set(stem(word), [...(byStem.get(stem(word)) ?? []), [word, term]]);
+    }
+  }
+  return new Map(
+    [...byStem.values()].filter((group) => group.some(([, term]) => term !== group[0][1])).flat(),
+  );
 }
 
 /** Everything that a label can say, by name. The kinds of phrase are listed in content/label-phrases.yaml. */
@@ -32,19 +47,21 @@ export function createLexicon({ foods, additives, labelWords, labelPhrases }) {
       .filter((phrase) => phrase.kind === kind)
       .flatMap(({ words, profileIds }) => words.map((word) => [nameKey(word), profileIds]));
   const hints = phrasesOf("allergenWord");
+  const foodTerms = foods.map((item) => ({ kind: "food", item }));
   const additiveTerms = new Map(additives.map((additive) => [additive, additiveTerm(additive)]));
 
   // The first to take a name keeps it: on a label, "spices" is vague even if a food has that synonym.
   for (const phrase of labelPhrases)
     if (phrase.kind !== "allergenWord" && phrase.kind !== "claim") add(phrase.words, phrase);
   for (const item of labelWords) add(namesOf(item), { kind: "labelWord", item });
-  for (const item of foods) add(namesOf(item), { kind: "food", item });
+  for (const term of foodTerms) add(namesOf(term.item), term);
   for (const [additive, term] of additiveTerms) add(namesOf(additive), term);
 
   const byNumber = indexByNumber(additives);
   return {
     terms,
     beginnings,
+    bySpelling: lookAlikes(foodTerms),
     claims: new Map(phrasesOf("claim")),
     additivesFor: (number) => byNumber(number).map((additive) => additiveTerms.get(additive)),
     /** The profiles whose allergen a word names, whole or as a part ("wheatmeal"). */

@@ -7,6 +7,9 @@ export const LABEL_LIMIT = 20000;
 
 const UNFINISHED_ENDINGS = new Set(["comma", "colon", "joiner", "contains", "traces", "heading", "lessThan"]);
 
+// "Salt, organic" stops short, and "…, see ingredients in bold" does not.
+const endsAThought = ({ kind, words }) => kind !== "filler" || words.length > 2;
+
 // A level is the whole label, a bracket, or what follows a colon. `head` is the name that it explains.
 function openLevel(parent, isColon) {
   return {
@@ -75,8 +78,7 @@ export function parseLabel(label, lexicon) {
   const segments = readSegments(tokens, lexicon);
   const mentions = [];
   let level = openLevel();
-  let isCutOff =
-    UNFINISHED_ENDINGS.has(segments.findLast(({ kind }) => kind !== "filler")?.kind) || text.endsWith("-");
+  let isCutOff = UNFINISHED_ENDINGS.has(segments.findLast(endsAThought)?.kind) || text.endsWith("-");
 
   for (const next of withoutClaims(segments, lexicon)) {
     if (isName(next)) {

@@ -28,6 +28,12 @@ function onlyNamesAllergen(mention, lexicon, listedAllergens) {
   return allergensOf(term.item, 3).some((id) => known.includes(id));
 }
 
+// In "vegetable oil (soybean)" the dose is that of soybean oil, and not of a plate of beans.
+function refinedForm({ key, head }, { terms }) {
+  if (!head?.term.item || head.term.item.isMixture) return undefined;
+  return (terms.get(key + head.key) ?? terms.get(key + head.words.at(-1).key))?.item;
+}
+
 function isExplained({ kind, children, phrase, head }, lexicon) {
   if (kind === "vague")
     return children.some((child) => child.term.item && !child.statement && !isPlainAllergen(child, lexicon));
@@ -42,6 +48,7 @@ function rateIngredient(mention, { lexicon, profileIds, overrides, listedAllerge
   const { item } = mention.term;
   const isTrace = mention.statement === "traces" && allergensOf(item, OFTEN_RATING).length > 0;
   const isAllergenOnly = isTrace || onlyNamesAllergen(mention, lexicon, listedAllergens);
+  const refined = refinedForm(mention, lexicon);
   const isReplaced = isSpelledOut(mention, lexicon);
   const own = mention.kind === "food" ? overrides.get(item.id) : undefined;
   const isNamed = (id) => namedAllergens(mention, lexicon).includes(id);
@@ -50,7 +57,10 @@ function rateIngredient(mention, { lexicon, profileIds, overrides, listedAllerge
   for (const id of profileIds) {
     const bundled = bundledRating(item, id);
     if (!isAllergen(id)) {
-      const rating = isAllergenOnly ? 0 : (own?.[id] ?? (isReplaced ? 0 : bundled));
+      const rating =
+        isAllergenOnly || (refined && bundledRating(refined, id) === 0)
+          ? 0
+          : (own?.[id] ?? (isReplaced ? 0 : bundled));
       if (rating === null) finding.unrated.push(id);
       else finding.ratings[id] = rating;
       continue;

@@ -8,7 +8,12 @@ const COUNT = { kind: "filler" };
 function singleWordTerm(word, lexicon) {
   const number = word.number && parseENumber(word.number);
   const [additive] = number ? lexicon.additivesFor(number) : [];
-  return additive ?? lexicon.terms.get(word.key) ?? (/^\d\d?$/.test(word.key) ? COUNT : UNKNOWN);
+  return (
+    additive ??
+    lexicon.bySpelling.get(word.spelling) ??
+    lexicon.terms.get(word.key) ??
+    (/^\d\d?$/.test(word.key) ? COUNT : UNKNOWN)
+  );
 }
 
 function costOf(term) {

@@ -24,7 +24,11 @@ function tidyText(text) {
     .trim()
     .replace(/([a-z])[-\u2010]\n(?!free|and\b)([a-z])/gi, "$1$2")
     .replace(/\bno\.? ?(?=\d)/gi, "")
-    .replace(/\bvit\./gi, "vitamin ");
+    .replace(/\bvit\./gi, "vitamin ")
+    .replace(/([a-z])(free\b)/gi, "$1 $2")
+    .replace(/ - (?=and\b)/gi, " ")
+    // "For allergens, including cereals containing gluten, see…" must be read as one phrase.
+    .replace(/(allergens),? \(?(including[a-z ]{0,40})\)?/gi, "$1 $2");
   // Printed lists wrap in the middle of a name. A list typed one to a line has next to no commas.
   const isOnePerLine = count(plain, /[,;]/g) < count(plain, /\n/g);
   return isOnePerLine ? plain : plain.replace(/\n/g, " ");
@@ -43,7 +47,8 @@ export function tokenise(label) {
         percent: /%|percent/i.test(unit) ? Number(quantity.replace(",", ".")) : undefined,
       });
     else if (number) tokens.push({ kind: "word", key: fold(whole), number, hasPrefix: !!prefix, ...place });
-    else if (word) tokens.push({ kind: "word", key: stem(fold(word)), ...place });
+    else if (word)
+      tokens.push({ kind: "word", key: stem(fold(word)), spelling: word.toLowerCase(), ...place });
     else if ("&+/".includes(mark)) tokens.push({ kind: "word", key: mark === "/" ? "or" : "and", ...place });
     else
       tokens.push({

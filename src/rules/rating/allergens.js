@@ -5,7 +5,7 @@ const MOST_NAMED = 3;
 
 function madeWith(lead, parts, noun, link) {
   const phrases = parts.slice(0, MOST_NAMED).map(({ food }) => food.phrase);
-  const isPlain = link === "brings" && phrases.every((phrase) => phrase.includes(noun));
+  const isPlain = link === "contains" && phrases.every((phrase) => phrase.includes(noun));
   const verb = phrases.length > 1 ? link.slice(0, -1) : link;
   return {
     comment: `${lead} with ${listInWords(phrases)}${isPlain ? "" : `, which ${verb} ${noun}`}.`,
@@ -21,8 +21,8 @@ function findAllergen(profileId, { origins, parts, risks, madeOf }) {
   const origin = origins.find(({ allergens }) => allergens.includes(profileId));
   if (origin) return { rating: 3, comment: origin.comment };
   const routes = [
-    [3, rated(3, false), "Made", "brings"],
-    [OFTEN_RATING, rated(3, true), "Often made", "brings"],
+    [3, rated(3, false), "Made", "contains"],
+    [OFTEN_RATING, rated(3, true), "Often made", "contains"],
     [OFTEN_RATING, rated(OFTEN_RATING, false), "Made", "often contains"],
     [OFTEN_RATING, rated(OFTEN_RATING, true), "Often made", "often contains"],
   ];

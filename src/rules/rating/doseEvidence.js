@@ -28,7 +28,8 @@ function byBlend(id, { parts, portionGrams: grams, madeOf }, band) {
   const value = blend(usual, nutrientOf(id));
   const measured = value && measure(id, value, grams, band);
   if (!measured?.step) {
-    const comment = `Made from ${madeOf}, so a portion holds little or no ${triggerNoun(id)}.`;
+    const amount = measured?.load > band[0] / 2 ? "stays just under the limit for" : "holds little or no";
+    const comment = `Made from ${madeOf}, so a portion ${amount} ${triggerNoun(id)}.`;
     return { rating: 0, basis: "ingredients", comment };
   }
   const richest = richestPart(usual, nutrientOf(id)).food.phrase;

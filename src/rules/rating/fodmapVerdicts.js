@@ -65,7 +65,10 @@ export function malabsorptionVerdict({ rating, worsenedBy, totalLoad }, { fructo
   if (!worsenedBy) return fructose;
   const excess = fructose?.rating > 0 ? fructose : undefined;
   if (worsenedBy === "sorbitol") {
-    const source = sorbitol.blame ? `Sorbitol from ${sorbitol.blame}` : "The sorbitol in it";
+    const source =
+      sorbitol.blame && sorbitol.blame !== "sorbitol"
+        ? `Sorbitol from ${sorbitol.blame}`
+        : "The sorbitol in it";
     const comment = sentences(excess?.comment, `${source} makes fructose harder to absorb.`);
     const { basis } = excess && sorbitol.basis === "figures" ? excess : sorbitol;
     return { ...excess, rating, basis, comment, blame: excess?.blame ?? sorbitol.blame };

@@ -47,6 +47,10 @@ function describeMakeUp({ phrase, parts }) {
   return `${phrases.slice(0, MOST_INGREDIENTS_NAMED - 1).join(", ")} and more`;
 }
 
+function isMostlyProduce({ parts }) {
+  return usualParts(parts).reduce((lead, { food, share }) => lead + (food.isProduce ? share : -share), 0) > 0;
+}
+
 function valuesOf({ figures, parts }) {
   const values = { ...figures };
   for (const id of BLENDED_NUTRIENTS) {
@@ -95,6 +99,7 @@ export function rateFood(stated) {
   const facts = { ...NOTHING_STATED, ...stated };
   facts.parts = [...facts.parts].sort((a, b) => b.share - a.share);
   facts.madeOf = describeMakeUp(facts);
+  facts.isProduce ||= isMostlyProduce(facts);
   const { phrase, portionGrams, isProduce, madeOf } = facts;
   const food = {
     phrase,

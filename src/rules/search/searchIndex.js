@@ -21,7 +21,7 @@ function readName(text, stems) {
   const words = wordsOf(text);
   for (const word of words) if (!stems.has(word)) stems.set(word, stem(word));
   const nameStems = words.map((word) => stems.get(word));
-  return { words, stems: nameStems, key: nameStems.join("") };
+  return { text, words, stems: nameStems, key: nameStems.join("") };
 }
 
 function startsAtWord(name, key) {
@@ -37,7 +37,7 @@ const holdsWord = (name, query, index) =>
   name.stems.includes(query.stems[index]) || name.words.some((word) => word.startsWith(query.words[index]));
 
 function tierOf(name, query) {
-  if (name.key === query.key) return TIER.exact;
+  if (name.key === query.key) return TIER.exact + (name.words[0] === query.words[0] ? 0 : 1);
   if (query.stems.every((part) => name.stems.includes(part))) {
     if (name.stems.length <= query.stems.length) return TIER.exact + SYNONYM_COST * 2;
     // "Duck egg" is an egg, and "egg noodles" are not.
@@ -51,19 +51,19 @@ function tierOf(name, query) {
     : Infinity;
 }
 
-function costOf({ names }, query) {
-  let best = Infinity;
+function bestMatch({ item, names }, query) {
+  let best;
   names.forEach((name, position) => {
     const cost =
       tierOf(name, query) +
       (position ? SYNONYM_COST : 0) +
       name.words.length * EXTRA_WORD_COST +
       name.key.length;
-    if (cost < best) best = cost;
+    if (cost < (best?.cost ?? Infinity)) best = { item, cost, alias: position ? name.text : undefined };
   });
   const isSpread =
-    best === Infinity && query.words.every((_, index) => names.some((name) => holdsWord(name, query, index)));
-  return isSpread ? TIER.acrossNames : best;
+    !best && query.words.every((_, index) => names.some((name) => holdsWord(name, query, index)));
+  return isSpread ? { item, cost: TIER.acrossNames } : best;
 }
 
 function rank(entries, query) {
@@ -71,8 +71,8 @@ function rank(entries, query) {
   for (const entry of entries) {
     // Two substring tests rule out most entries before any closer look.
     if (!entry.text.includes(query.stems[0]) && !entry.text.includes(query.words[0])) continue;
-    const cost = costOf(entry, query);
-    if (cost < Infinity) found.push({ item: entry.item, cost });
+    const match = bestMatch(entry, query);
+    if (match) found.push(match);
   }
   return found.sort((a, b) => a.cost - b.cost);
 }
@@ -90,7 +90,8 @@ function rankCorrected(entries, query, knownStems) {
 
 /**
  * Indexes `items` by `namesOf(item)`, main name first, and returns their search: text in,
- * `{ items, isApproximate }` out, best first. A typo is corrected only when nothing else matches.
+ * `items` out, best first, with `aliases` for those found by a synonym. A typo is corrected only
+ * when nothing else matches, and the result then `isApproximate`.
  */
 export function createSearch(items, namesOf) {
   const stems = new Map();
@@ -107,6 +108,8 @@ export function createSearch(items, namesOf) {
       return { items: [], isApproximate: false };
     const exact = rank(entries, query);
     const found = exact.length > 0 ? exact : rankCorrected(entries, query, knownStems);
-    return { items: [...new Set(found.map(({ item }) => item))], isApproximate: found.length > exact.length };
+    const aliases = new Map();
+    for (const { item, alias } of found) if (!aliases.has(item)) aliases.set(item, alias);
+    return { items: [...aliases.keys()], aliases, isApproximate: found.length > exact.length };
   };
 }

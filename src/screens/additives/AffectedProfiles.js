@@ -23,7 +23,7 @@ export default function AffectedProfiles({ ratings }) {
             <Fill>
               <Row wraps spread gap={0}>
                 <Text variant="strong">{name}</Text>
-                {isActive && <Tag icon="check">{t("additives.yours")}</Tag>}
+                {isActive && <Tag icon="user">{t("additives.yours")}</Tag>}
               </Row>
               <Text variant="small" quiet>
                 {comment ?? ratingWords(t, { rating, deciderId: profileId })}

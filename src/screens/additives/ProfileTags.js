@@ -2,8 +2,8 @@ import Row from "../../components/Row.js";
 import Tag from "../../components/Tag.js";
 import { space } from "../../theme/tokens.js";
 
-// Medicines carry no rating and so get no colour. A tick marks the user's own profiles instead.
-const plainLook = ({ isActive }) => (isActive ? { icon: "check" } : { tone: "grey" });
+// Medicines carry no rating and so get no colour. A figure marks the user's own profiles instead.
+const plainLook = ({ isActive }) => (isActive ? { icon: "user" } : { tone: "grey" });
 
 export default function ProfileTags({ profiles }) {
   return (

@@ -3,17 +3,16 @@ import { View } from "react-native";
 import Text from "../../components/Text.js";
 import { amountBands, positionInBands } from "../../rules/amounts.js";
 import { formatNumber } from "../../rules/portions.js";
-import { useActiveProfileIds } from "../../store/hooks.js";
 import { themed, usePalette } from "../../theme/ThemeProvider.js";
 import { radius, RATING_TONES, space } from "../../theme/tokens.js";
 import amountWords from "./amountWords.js";
 
 /** The four bands by weight, with `grams` marked. It draws nothing unless figures decide the rating. */
-export default function AmountBar({ food, profileId, grams }) {
+export default function AmountBar({ food, profileId, grams, overallGrams }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const isOnlyProfile = useActiveProfileIds().length === 1;
+
   const bands = amountBands(food, profileId);
   if (!bands) return null;
   const position = positionInBands(bands, grams);
@@ -26,8 +25,7 @@ export default function AmountBar({ food, profileId, grams }) {
 
   return (
     <View style={styles.block}>
-      {/* With one profile, the verdict has already said this. */}
-      {!isOnlyProfile && (
+      {bands.toleratedGrams !== overallGrams && (
         <Text variant="label">
           {t("amount.forProfile", { amount: amountWords(t, food, bands.toleratedGrams) })}
         </Text>

@@ -1,18 +1,20 @@
-import { useCallback, useEffect } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
 import Loading from "../../components/Loading.js";
 import RoundButton from "../../components/RoundButton.js";
 import StackPage from "../../components/StackPage.js";
 import Title from "../../components/Title.js";
+import { overallAmount } from "../../rules/amounts.js";
 import { encyclopediaUrl } from "../../rules/links.js";
-import { useCatalogue, useLoaded } from "../../store/hooks.js";
+import { useActiveProfileIds, useCatalogue, useLoaded } from "../../store/hooks.js";
 import { useActions, useApp } from "../../store/StoreProvider.js";
 import FoodVerdict from "./FoodVerdict.js";
 import Ingredients from "./Ingredients.js";
 import NoteEditor from "./NoteEditor.js";
 import ProfileSections from "./ProfileSections.js";
 import Swaps from "./Swaps.js";
+import useOverrides from "./useOverrides.js";
 
 export default function FoodScreen({ navigation, route }) {
   const { foodId } = route.params;
@@ -21,6 +23,9 @@ export default function FoodScreen({ navigation, route }) {
   const { loadFoodDetails, loadNote, openLink, setStarred } = useActions();
   const listed = useApp((state) => state.foodsById.get(foodId));
   const isStarred = useApp((state) => state.marks.starredIds.has(foodId));
+  const overrides = useOverrides({ id: foodId });
+  const profileIds = useActiveProfileIds();
+  const [newNote, setNewNote] = useState();
   const loaded = useLoaded(
     useCallback(
       () => Promise.all([loadFoodDetails([foodId]), loadNote(foodId)]),
@@ -34,8 +39,10 @@ export default function FoodScreen({ navigation, route }) {
   }, [listed, navigation]);
   if (!listed) return null;
 
-  const [details, note] = loaded ?? [];
+  const [details, storedNote] = loaded ?? [];
+  const note = newNote ?? storedNote;
   const food = details && { ...listed, ...(listed.details ?? details.get(foodId)) };
+  const overallGrams = food && overallAmount(food, profileIds, overrides);
   const actions = (
     <>
       {listed.definition && (
@@ -63,11 +70,11 @@ export default function FoodScreen({ navigation, route }) {
       />
       {food ? (
         <>
-          <FoodVerdict food={food} />
-          <ProfileSections food={food} />
+          <FoodVerdict food={food} note={note} overallGrams={overallGrams} />
+          <ProfileSections food={food} overallGrams={overallGrams} />
           <Swaps food={listed} />
           <Ingredients food={food} />
-          <NoteEditor foodId={foodId} storedText={note} />
+          <NoteEditor foodId={foodId} saved={note} onSaved={setNewNote} />
           {!listed.definition && (
             <Button
               kind="soft"

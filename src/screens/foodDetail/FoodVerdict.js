@@ -2,17 +2,40 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button.js";
 import Notice from "../../components/Notice.js";
-import { ratingWords } from "../../components/ratingWords.js";
+import { allergenWarning, ratingWords } from "../../components/ratingWords.js";
 import VerdictCard from "../../components/VerdictCard.js";
-import { overallAmount } from "../../rules/amounts.js";
 import { combinedRating, effectiveRating } from "../../rules/combinedRating.js";
+import { isAllergen } from "../../rules/profiles.js";
 import { useActiveProfileIds, useProfileNames } from "../../store/hooks.js";
 import amountWords from "./amountWords.js";
 import useOverrides from "./useOverrides.js";
 
 const MOST_NAMED = 3;
 
-export default function FoodVerdict({ food }) {
+function wording(t, combined, { deciders, activeCount, namesOf }) {
+  const warning = allergenWarning(t, combined, namesOf(deciders.filter(isAllergen)));
+  if (warning) {
+    const others = deciders.filter((id) => !isAllergen(id));
+    const also =
+      others.length > 0 &&
+      t("food.verdict.also", {
+        words: ratingWords(t, { rating: combined.rating }),
+        profiles: namesOf(others),
+      });
+    return {
+      title: warning,
+      detail: also || t(combined.rating === 3 ? "food.verdict.atAnyAmount" : "food.verdict.readLabel"),
+    };
+  }
+  const isLongList = deciders.length > MOST_NAMED && !combined.rating;
+  const scope = isLongList
+    ? t(deciders.length < activeCount ? "food.verdict.forTheRest" : "food.verdict.forAll")
+    : t("food.verdict.for", { profiles: namesOf(deciders) });
+  const known = combined.isIncomplete && ratingWords(t, { rating: combined.rating });
+  return { title: ratingWords(t, combined), detail: known ? `${known} ${scope}` : scope };
+}
+
+export default function FoodVerdict({ food, note, overallGrams }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ids = useActiveProfileIds();
@@ -31,6 +54,11 @@ export default function FoodVerdict({ food }) {
           title={t("profiles.choose")}
           onPress={() => navigation.popTo("Tabs", { screen: "Profiles" })}
         />
+        {note !== "" && (
+          <Notice tone="brown" icon="stickyNote" numberOfLines={3}>
+            {t("food.verdict.note", { text: note })}
+          </Notice>
+        )}
       </VerdictCard>
     );
   }
@@ -41,23 +69,12 @@ export default function FoodVerdict({ food }) {
   const overridden = ids.filter((id) => overrides?.[id] !== undefined);
   const estimated = ids.filter((id) => food.ratings[id]?.basis === "estimate" && !overridden.includes(id));
   const unrated = ratedAt(null);
-  const grams = overallAmount(food, ids, overrides);
-  const isAll = deciders.length > MOST_NAMED && deciders.length + unrated.length >= ids.length;
-  const detail = isAll
-    ? t(deciders.length < ids.length ? "food.verdict.forTheRest" : "food.verdict.forAll")
-    : t("food.verdict.for", { profiles: namesOf(deciders) });
 
   return (
-    <VerdictCard
-      {...combined}
-      title={ratingWords(t, combined)}
-      detail={
-        combined.isIncomplete ? `${ratingWords(t, { ...combined, isIncomplete: false })} ${detail}` : detail
-      }
-    >
-      {grams !== null && (
+    <VerdictCard {...combined} {...wording(t, combined, { deciders, activeCount: ids.length, namesOf })}>
+      {overallGrams !== null && (
         <Notice tone="green" icon="scale">
-          {t("amount.overall", { amount: amountWords(t, food, grams) })}
+          {t("amount.overall", { amount: amountWords(t, food, overallGrams) })}
         </Notice>
       )}
       {food.missingIngredients?.length > 0 && (
@@ -74,6 +91,11 @@ export default function FoodVerdict({ food }) {
       {overridden.length > 0 && (
         <Notice tone="brown" icon="pencil">
           {t("food.verdict.overridden", { profiles: namesOf(overridden) })}
+        </Notice>
+      )}
+      {note !== "" && (
+        <Notice tone="brown" icon="stickyNote" numberOfLines={3}>
+          {t("food.verdict.note", { text: note })}
         </Notice>
       )}
     </VerdictCard>

@@ -10,11 +10,10 @@ import useLeaveGuard from "../../components/useLeaveGuard.js";
 import { NOTE_LIMIT, noteLength } from "../../rules/notes.js";
 import { useActions } from "../../store/StoreProvider.js";
 
-export default function NoteEditor({ foodId, storedText }) {
+export default function NoteEditor({ foodId, saved, onSaved }) {
   const { t } = useTranslation();
   const { saveNote, showToast } = useActions();
-  const [saved, setSaved] = useState(storedText);
-  const [draft, setDraft] = useState(storedText);
+  const [draft, setDraft] = useState(saved);
   const text = draft.trim();
   const length = noteLength(text);
   const excess = length - NOTE_LIMIT;
@@ -22,7 +21,7 @@ export default function NoteEditor({ foodId, storedText }) {
 
   async function save() {
     if (!(await saveNote(foodId, text))) return;
-    setSaved(text);
+    onSaved(text);
     showToast(t(text === "" ? "note.deleted" : "note.saved"));
   }
 

@@ -19,7 +19,9 @@ import OverrideControls from "./OverrideControls.js";
 import useOverrides from "./useOverrides.js";
 import ValueTable from "./ValueTable.js";
 
-export default function ProfileCard({ food, profile, grams, triedGrams }) {
+const keepUnitsAttached = (text) => text.replace(/(\d) (?=[mµ]?g\b)/g, "$1\u00a0");
+
+export default function ProfileCard({ food, profile, grams, triedGrams, overallGrams }) {
   const { t } = useTranslation();
   const overrides = useOverrides(food);
   const nutrients = useCatalogue().nutrients.filter(({ profileIds }) => profileIds.includes(profile.id));
@@ -44,11 +46,18 @@ export default function ProfileCard({ food, profile, grams, triedGrams }) {
       </Row>
       {!!triedGrams && !tried && <Notice tone="grey">{t("amount.fixed")}</Notice>}
       {isOverridden && <BundledRating food={food} profile={profile} />}
-      {bundled?.basis !== "own" && <Text>{bundled?.comment ?? t("food.noBasis")}</Text>}
+      {bundled?.basis !== "own" && (
+        <Text>{bundled ? keepUnitsAttached(bundled.comment) : t("food.noBasis")}</Text>
+      )}
       {!!bundled?.blame && <Text variant="label">{t("food.blame", { name: bundled.blame })}</Text>}
       <Flags rated={bundled} />
       {!isOverridden && (
-        <AmountBar food={food} profileId={profile.id} grams={triedGrams ?? food.portionGrams} />
+        <AmountBar
+          food={food}
+          profileId={profile.id}
+          grams={triedGrams ?? food.portionGrams}
+          overallGrams={overallGrams}
+        />
       )}
       {nutrients.length > 0 && !!food.portionGrams && (
         <ValueTable food={food} nutrients={nutrients} grams={grams} />

@@ -18,7 +18,7 @@ import ValueTable from "./ValueTable.js";
 const VALUE_GROUPS = ["fodmap", "histamine", "other"];
 
 /** The amount that values refer to, and then each active profile, worst first. */
-export default function ProfileSections({ food }) {
+export default function ProfileSections({ food, overallGrams }) {
   const { t } = useTranslation();
   const { nutrients, profiles } = useCatalogue();
   const active = useActiveProfiles();
@@ -63,7 +63,14 @@ export default function ProfileSections({ food }) {
         />
       )}
       {carded.map((profile) => (
-        <ProfileCard key={profile.id} food={food} profile={profile} grams={grams} triedGrams={tried.grams} />
+        <ProfileCard
+          key={profile.id}
+          food={food}
+          profile={profile}
+          grams={grams}
+          triedGrams={tried.grams}
+          overallGrams={overallGrams}
+        />
       ))}
       {compactGroup(t("food.absentAllergens"), absentAllergens)}
       {hasTables &&

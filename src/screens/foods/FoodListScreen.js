@@ -41,8 +41,16 @@ export default function FoodListScreen({ navigation }) {
   );
   const open = useCallback((food) => navigation.navigate("Food", { foodId: food.id }), [navigation]);
   const renderFood = useCallback(
-    ({ item }) => <FoodRow isInset food={item} values={valuesOf(item)} onPress={open} />,
-    [open, valuesOf],
+    ({ item }) => (
+      <FoodRow
+        isInset
+        food={item}
+        values={valuesOf(item)}
+        alias={results.aliases?.get(item)}
+        onPress={open}
+      />
+    ),
+    [open, results, valuesOf],
   );
   const addOwnFood = () => navigation.navigate("OwnFood", { name: foods.length === 0 ? query : "" });
   function clearFilters() {

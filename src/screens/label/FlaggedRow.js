@@ -34,10 +34,13 @@ export default function FlaggedRow({ finding, foodDetails }) {
   const tone = toneOfRating(flags[0]);
   const backgroundColor = usePalette()[tone].tint;
 
-  const profilesByReason = new Map();
-  for (const flag of flags) {
-    const reason = reasonFor(t, finding, flag, foodDetails) ?? "";
-    profilesByReason.set(reason, [...(profilesByReason.get(reason) ?? []), flag.profileId]);
+  const lines = [];
+  for (const { profileId, rating, ...flag } of flags) {
+    const reason = reasonFor(t, finding, { profileId, ...flag }, foodDetails);
+    const sameReason = lines.filter((line) => line.reason === reason);
+    const twin = sameReason.find((line) => line.rating === rating);
+    if (twin) twin.ids.push(profileId);
+    else lines.push({ ids: [profileId], rating, reason, isRepeat: sameReason.length > 0 });
   }
   const byDose = isMinor ? flags.map(({ profileId }) => profileId).filter(dependsOnDose) : [];
   const isOtherName = item && item.name.toLowerCase() !== text.toLowerCase();
@@ -54,10 +57,10 @@ export default function FlaggedRow({ finding, foodDetails }) {
           {capitalise(text)}
           {isOtherName && <Text variant="small" quiet>{`  ${item.name}`}</Text>}
         </Text>
-        {[...profilesByReason].map(([reason, ids]) => (
-          <Text key={reason} variant="small">
-            <Text variant="label">{namesOf(ids)}. </Text>
-            {reason}
+        {lines.map(({ ids, rating, reason, isRepeat }) => (
+          <Text key={ids[0]} variant="small">
+            <Text variant="label">{t("label.flag", { profiles: namesOf(ids), rating })} </Text>
+            {!isRepeat && reason}
           </Text>
         ))}
         {byDose.length > 0 && (

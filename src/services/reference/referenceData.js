@@ -40,7 +40,7 @@ const CATALOGUE = {
 
 const COLLECTIONS = {
   keyValues:
-    "(SELECT json_group_object(id, json_object('portionGrams', portionGrams, 'values', json(keyValues))) FROM Food)",
+    "(SELECT json_group_object(id, json_object('portionGrams', portionGrams, 'values', json(keyValues))) FROM Food JOIN FoodFacts USING (id))",
   additives: list("id eNumber name synonyms purpose foundIn ratings comment", "Additive ORDER BY id"),
   medicines: list(
     "id substance synonyms usedFor reason profileIds comment strength sources",

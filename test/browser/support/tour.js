@@ -15,7 +15,7 @@ export async function tour(app, look) {
   }
 
   await app.launch();
-  for (const name of ["Low FODMAP", "Histamine", "Dairy", "Peanuts"]) await app.profile(name).click();
+  for (const name of ["FODMAPs", "Histamine", "Dairy", "Peanuts"]) await app.profile(name).click();
   await app.text("Welcome to Sitswell").scrollIntoViewIfNeeded();
   await at("onboarding", app.button("Done"));
   await app.tap("Done");
