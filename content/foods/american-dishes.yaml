@@ -77,7 +77,7 @@ fried chicken:
   roles: [roast or grill, breaded bite]
   made: { chicken: 95, wheat flour: 13, vegetable oil: 9, paprika: 0.4, garlic powder: 0.3, black pepper: 0.3 }
   often: { buttermilk: 9, egg: 4, cornflour: 3, onion powder: 0.3, celery salt: 0.2, soya oil: 4 }
-  rows: { nickel: [chicken-leg-fried-with-skin-fast-food, chicken-breast-fried-with-skin-fast-food] }
+  rows: { bls: Y561422, nickel: [chicken-leg-fried-with-skin-fast-food, chicken-breast-fried-with-skin-fast-food] }
   risks:
     peanuts: Some American kitchens fry chicken in peanut oil.
   tips:
@@ -101,6 +101,7 @@ chicken tenders:
   roles: breaded bite
   made: { chicken breast: 75, wheat flour: 13, vegetable oil: 9, breadcrumbs: 7, paprika: 0.3, black pepper: 0.2 }
   often: { egg: 4, buttermilk: 6, cornflour: 2, garlic powder: 0.3, onion powder: 0.3, celery salt: 0.2 }
+  rows: { bls: Y591112 }
   risks:
     peanuts: Some American kitchens fry chicken in peanut oil.
 Buffalo wings:
@@ -309,13 +310,14 @@ hash browns:
   roles: [potato side, cooked breakfast]
   made: { peeled potato: 115, vegetable oil: 11, salt: 0.8 }
   often: { onion: 4, cornflour: 1.5, wheat flour: 1.5, dextrose: 0.3, butter: 2, potato flakes: 2, soya oil: 4 }
+  rows: { bls: K391262 }
   estimates:
     fructans: 1 Often made with a little onion, which is rich in fructans.
   tips:
     fructans gluten: Frozen hash browns vary. Some are just potato and oil, while others add onion or wheat flour.
 onion rings:
   id: 28037
-  portion: 100 g, 6 rings
+  portion: 120 g, 7 rings
   wiki: Onion ring
   roles: [side dish, breaded bite]
   made: { onion: 55, wheat flour: 23, vegetable oil: 15, water: 14, baking powder: 0.5 }

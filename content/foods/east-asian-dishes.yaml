@@ -915,7 +915,7 @@ sinigang:
 miso soup:
   id: 30103
   also: [misoshiru]
-  portion: 200 g, 1 small bowl
+  portion: 245 g, 1 bowl
   roles: soup
   made: { dashi: 80, silken tofu: 10, miso: 7, wakame: 2, spring onion: 1 }
   rows: { bls: X4A8060 }

@@ -70,11 +70,11 @@ roast potatoes:
 baked potato:
   id: 27007
   also: [jacket potato]
-  portion: 200 g, 1 medium potato
+  portion: 285 g, 1 medium potato
   roles: [potato side, side dish]
   made: { potato: 125 }
   often: { butter: 4 }
-  rows: { cofid: 13-491, nickel: potato-with-peel-baked, oxalate: potato-baked-unsalted-flesh-skin-2023 = 1 x 170093/3 }
+  rows: { bls: X699412, cofid: 13-491, nickel: potato-with-peel-baked, oxalate: potato-baked-unsalted-flesh-skin-2023 = 1 x 170093/3 }
   tips:
     oxalate: Baking keeps all the oxalate in. Peeled, boiled potato holds less.
     dairy: The potato itself has no milk. Ask for it without butter.
@@ -184,7 +184,7 @@ cauliflower cheese:
   roles: side dish
   made: { cauliflower: 58, cheese sauce: 42, Cheddar: 4 }
   often: { breadcrumbs: 2 }
-  rows: { cofid: 15-639 }
+  rows: { bls: X531543, cofid: 15-639 }
 mushy peas:
   id: 27020
   portion: 100 g, 1 serving
@@ -232,7 +232,7 @@ battered fish:
   roles: fish dish
   made: { white fish: 75, wheat flour: 14, water: 13, vegetable oil: 12, baking powder: 0.4 }
   often: { beer: 10, milk: 4, egg: 3, cornflour: 2, beef dripping: 8, mustard powder: 0.1 }
-  rows: { cofid: 16-368 }
+  rows: { bls: Y693723, cofid: 16-368 }
   ignore:
     cofid fructose: The table shows more fructose than glucose, but the usual ingredients could not supply that excess.
   tips:
@@ -245,6 +245,7 @@ breaded fish:
   roles: [fish dish, breaded bite]
   made: { white fish: 66, breadcrumbs: 18, vegetable oil: 9, wheat flour: 6, water: 4 }
   often: { egg: 5, milk: 3, paprika: 0.1, mustard powder: 0.1, cornflour: 1 }
+  rows: { bls: Y622232 }
 fish fingers:
   id: 27027
   also: [fish sticks]
@@ -662,7 +663,7 @@ moules marinières:
   roles: fish dish
   made: { mussels: 66, white wine: 22, shallot: 8, butter: 4, parsley: 1 }
   often: { cream: 9, garlic: 1 }
-  rows: { ciqual: 10082 }
+  rows: { bls: Y683312, ciqual: 10082 }
   risks:
     celery: Many recipes add a little chopped celery.
 steak tartare:
@@ -866,6 +867,7 @@ spaghetti aglio e olio:
   roles: pasta dish
   made: { pasta: 88, olive oil: 9, garlic: 2, parsley: 1, chilli flakes: 0.2 }
   often: { Parmesan: 2 }
+  rows: { bls: X7A1020 }
   tips:
     fructans: Garlic-infused oil and gluten-free spaghetti give much the same dish with far fewer fructans.
 cacio e pepe:
@@ -919,6 +921,7 @@ risotto:
   roles: rice dish
   made: { white rice: 66, chicken stock: 18, onion: 5, white wine: 5, Parmesan: 4, butter: 4 }
   often: { garlic: 0.4, beef stock: 18 }
+  rows: { bls: X850133 }
   tips:
     fodmap fructans: The onion and stock are cooked in from the start. At home, use onion-free stock and garlic-infused oil.
 mushroom risotto:
@@ -945,6 +948,7 @@ arancini:
   roles: [small bite, breaded bite]
   made: { risotto: 66, breadcrumbs: 11, mozzarella: 9, vegetable oil: 7, egg: 5, wheat flour: 3 }
   often: { Bolognese sauce: 12, peas: 3 }
+  rows: { bls: X860252 }
 aubergine parmigiana:
   id: 27110
   also: [eggplant Parmesan, melanzane alla parmigiana]
@@ -953,6 +957,7 @@ aubergine parmigiana:
   roles: pie or bake
   made: { aubergine: 60, passata: 32, mozzarella: 14, olive oil: 6, Parmesan: 5, garlic: 0.5 }
   often: { onion: 4, wheat flour: 2, breadcrumbs: 4, egg: 4 }
+  rows: { bls: X551363 }
   tips:
     gluten wheat: The aubergine is often floured or breaded before frying. Grilled versions go without.
 chicken cacciatore:
@@ -1030,6 +1035,7 @@ fried calamari:
   roles: [small bite, breaded bite]
   made: { squid: 80, wheat flour: 16, vegetable oil: 11 }
   often: { egg: 5, milk: 6, cornflour: 3, breadcrumbs: 6 }
+  rows: { bls: Y686132 }
   tips:
     crustaceans fish: It often shares a fryer with prawns and fish, so ask.
 moussaka:
@@ -1071,6 +1077,9 @@ stuffed peppers:
   roles: pie or bake
   made: { red pepper: 46, white rice: 20, canned tomato: 17, onion: 7, olive oil: 3, garlic: 0.4, water: 7 }
   often: { mixed mince: 22, egg: 3, breadcrumbs: 2, mild Cheddar: 4, vegetable stock: 8, pine nuts: 1 }
+  rows: { bls: X554333 }
+  tips:
+    sorbitol: Green peppers hold more sorbitol than red ones.
 schnitzel:
   id: 27125
   also: [pork schnitzel, breaded pork cutlet, kotlet schabowy]
@@ -1097,6 +1106,7 @@ chicken schnitzel:
   roles: [roast or grill, breaded bite]
   made: { chicken breast: 80, breadcrumbs: 14, egg: 7, vegetable oil: 8, wheat flour: 4 }
   often: { milk: 3, garlic powder: 0.2, paprika: 0.2, cornflour: 1 }
+  rows: { bls: Y591112 }
 cordon bleu:
   id: 27128
   also: [chicken cordon bleu]
@@ -1120,6 +1130,7 @@ currywurst:
   roles: handheld meal
   made: { bratwurst: 64, curry ketchup: 36, curry powder: 0.5 }
   often: { Worcestershire sauce: 0.5 }
+  rows: { bls: Y943032 }
 sauerbraten:
   id: 27131
   portion: 280 g, 1 serving

@@ -63,7 +63,7 @@ red wine vinegar:
   is: [plant, sulfites]
   family: brewed vinegars
   traits: [fermented, aged]
-  rows: { ciqual: 11220 }
+  rows: { bls: R121000, ciqual: 11220 }
   risks:
     yeast: It starts as wine, and traces of yeast can remain.
 balsamic vinegar:
@@ -153,6 +153,7 @@ liquid seasoning:
   roles: umami seasoning
   is: wheat
   family: brewed soy sauces
+  rows: { usda: 174279 }
   estimates:
     histamine: 2 Advice lists for histamine name hydrolysed protein seasonings.
     fructans galactans: 0 A few drops bring few fructans or galactans.
@@ -276,6 +277,7 @@ yeast extract:
   is: yeast
   family: food yeasts
   traits: [otherAmines]
+  rows: { cofid: 17-517 }
   estimates:
     salicylate: 3 Patient lists put yeast extracts among the highest in salicylate.
   risks:
@@ -378,7 +380,7 @@ sweet and sour sauce:
 plum sauce:
   id: 19033
   also: [duck sauce]
-  portion: 20 g, 1 tablespoon
+  portion: 32 g, 2 level tablespoons
   roles: [table sauce, dip]
   made: { sugar: 42, plum: 28, water: 18, rice vinegar: 7, salt: 2, fresh ginger: 2 }
   often: { cornflour: 2, red chilli: 1, garlic: 1, soy sauce: 2 }
@@ -663,6 +665,7 @@ onion gravy:
   roles: gravy
   made: { beef stock: 70, onion: 30, butter: 4, wheat flour: 4 }
   often: { red wine: 6, Worcestershire sauce: 1, mustard: 0.5, cornflour: 2 }
+  rows: { bls: X323243 }
 sausage gravy:
   id: 19056
   also: [country gravy, sawmill gravy]
@@ -693,7 +696,7 @@ mushroom sauce:
   roles: [gravy, pasta sauce]
   made: { mushroom: 40, double cream: 30, vegetable stock: 22, onion: 8, butter: 4 }
   often: { wheat flour: 3, garlic: 1, white wine: 5, beef stock: 15, cornflour: 1 }
-  rows: { ciqual: 11192 }
+  rows: { bls: X322243, ciqual: 11192 }
 bread sauce:
   id: 19060
   portion: 50 g, 3 tablespoons
@@ -833,7 +836,7 @@ light mayonnaise:
   roles: creamy dressing
   made: { water: 56, rapeseed oil: 26, white vinegar: 6, cornflour: 4, egg yolk: 4, sugar: 2.5, salt: 1.5 }
   often: { mustard: 1.5, double cream: 1, lemon juice: 0.5 }
-  rows: { usda: 173594 }
+  rows: { bls: Q993000, usda: 173594 }
   overrule:
     salicylate: 1 It holds little vinegar, and patient lists put mayonnaise in the medium group for salicylate.
   risks:
@@ -922,17 +925,17 @@ blue cheese dressing:
 vinaigrette:
   id: 19082
   also: [French dressing]
-  portion: 25 g, 2 small tablespoons
+  portion: 30 g, 2 tablespoons
   roles: salad dressing
   made: { olive oil: 68, white wine vinegar: 24, Dijon mustard: 6, salt: 1 }
   often: { garlic: 1, shallot: 3, honey: 3 }
-  rows: { ciqual: 11110, oxalate: salad-dressing-olive-oil-and-vinegar-2023 = 1.5 x 83106000/2 }
+  rows: { bls: X359253, ciqual: 11110, oxalate: salad-dressing-olive-oil-and-vinegar-2023 = 1.5 x 83106000/2 }
   tips:
     nightshades: American bottled French dressing is different, and is made with tomato and paprika.
 balsamic dressing:
   id: 19083
   also: [balsamic vinaigrette]
-  portion: 25 g, 2 small tablespoons
+  portion: 30 g, 2 tablespoons
   wiki: Vinaigrette
   roles: salad dressing
   made: { olive oil: 64, balsamic vinegar: 34, salt: 1 }
@@ -949,11 +952,12 @@ Italian dressing:
 lemon dressing:
   id: 19085
   also: [lemon vinaigrette, ladolemono]
-  portion: 25 g, 2 small tablespoons
+  portion: 30 g, 2 tablespoons
   wiki: Vinaigrette
   roles: salad dressing
   made: { olive oil: 65, lemon juice: 34, salt: 1 }
   often: { Dijon mustard: 3, garlic: 1, honey: 3 }
+  rows: { bls: X351140 }
 yoghurt dressing:
   id: 19086
   also: [yogurt dressing, yoghurt sauce]
@@ -1088,7 +1092,7 @@ nuoc cham:
 horseradish sauce:
   id: 19100
   also: [creamed horseradish, horseradish cream]
-  portion: 15 g, 1 tablespoon
+  portion: 30 g, 2 tablespoons
   wiki: Horseradish
   roles: [table sauce, heat]
   made: { horseradish: 32, water: 24, rapeseed oil: 18, white vinegar: 15, sugar: 9, salt: 2 }
@@ -1124,7 +1128,7 @@ mint sauce:
 cranberry sauce:
   id: 19103
   also: [cranberry jelly]
-  portion: 30 g, 2 tablespoons
+  portion: 70 g, 4 tablespoons
   roles: relish
   made: { cranberry: 42, sugar: 36, water: 22 }
   often: { glucose syrup: 15 }
@@ -1205,7 +1209,7 @@ Bolognese sauce:
   roles: pasta sauce
   made: { canned tomato: 48, beef: 33, onion: 10, carrot: 5, celery: 4, olive oil: 2, garlic: 1, salt: 0.7 }
   often: { pork: 12, red wine: 7, milk: 6, stock cube: 0.7 }
-  rows: { ciqual: 11114 }
+  rows: { bls: Y038213 }
   estimates:
     nickel: 1 It is about half tomato sauce, which has tested fairly high in nickel.
   overrule:
@@ -1483,7 +1487,7 @@ tzatziki:
   roles: dip
   made: { Greek yoghurt: 68, cucumber: 25, olive oil: 3, garlic: 2, lemon juice: 1, dill: 0.5, salt: 0.7 }
   often: { white wine vinegar: 1 }
-  rows: { ciqual: 19863 }
+  rows: { bls: X476512, ciqual: 19863 }
   overrule:
     fructans: 2 Garlic is very rich in fructans, but a portion holds well under a clove.
   tips:
@@ -1558,7 +1562,7 @@ queso dip:
     soy: Jars are often made with soya oil.
 mango chutney:
   id: 19150
-  portion: 20 g, 1 tablespoon
+  portion: 32 g, 2 level tablespoons
   wiki: Chutney
   roles: relish
   made: { sugar: 48, mango: 44, white vinegar: 5, salt: 2, fresh ginger: 0.7 }
@@ -1566,10 +1570,11 @@ mango chutney:
   rows: { cofid: 17-343 }
   overrule:
     fructans: 1 Some brands add garlic, but a spoonful holds only a trace of its fructans.
+    fructose: 0 Mango has excess fructose, but the finished chutney has tested higher in glucose than in fructose.
 apple chutney:
   id: 19151
   also: [fruit chutney, chutney]
-  portion: 20 g, 1 tablespoon
+  portion: 32 g, 2 level tablespoons
   wiki: Chutney
   roles: relish
   made: { apple: 50, sugar: 27, onion: 15, cider vinegar: 15, sultanas: 9, mixed spice: 0.4 }
@@ -1578,7 +1583,7 @@ apple chutney:
 onion chutney:
   id: 19152
   also: [caramelised onion chutney, onion marmalade, onion relish]
-  portion: 20 g, 1 tablespoon
+  portion: 32 g, 2 level tablespoons
   wiki: Chutney
   roles: relish
   made: { onion: 85, brown sugar: 32, balsamic vinegar: 14, salt: 1 }
@@ -1586,7 +1591,7 @@ onion chutney:
 tomato chutney:
   id: 19153
   also: [tomato relish, chilli jam]
-  portion: 20 g, 1 tablespoon
+  portion: 32 g, 2 level tablespoons
   wiki: Chutney
   roles: relish
   made: { tomato: 65, sugar: 26, onion: 14, white vinegar: 12, red chilli: 1.5, salt: 1 }
@@ -1595,7 +1600,7 @@ tomato chutney:
 green chutney:
   id: 19154
   also: [coriander chutney, mint chutney, hari chutney]
-  portion: 20 g, 1 tablespoon
+  portion: 32 g, 2 level tablespoons
   wiki: Chutney
   roles: [relish, dip]
   made: { fresh coriander: 40, water: 22, mint: 20, lemon juice: 9, green chilli: 5, fresh ginger: 2, salt: 1.5 }
@@ -1603,7 +1608,7 @@ green chutney:
 tamarind chutney:
   id: 19155
   also: [imli chutney, tamarind sauce]
-  portion: 20 g, 1 tablespoon
+  portion: 32 g, 2 level tablespoons
   wiki: Saunth
   roles: [relish, dip]
   made: { water: 42, brown sugar: 34, tamarind paste: 21, salt: 1, cumin: 0.8, ground ginger: 0.6, chilli powder: 0.5 }
@@ -1807,6 +1812,7 @@ prepared horseradish:
   wiki: Horseradish
   roles: [heat, relish]
   made: { horseradish: 70, white vinegar: 18, water: 10, salt: 2 }
+  rows: { bls: G898100 }
   risks:
     sulfites: Grated horseradish is usually kept white with sulfites.
     soy: Some American brands add soya oil.
@@ -1849,6 +1855,7 @@ liquid aminos:
   wiki: Hydrolyzed vegetable protein
   roles: umami seasoning
   is: soy
+  rows: { usda: 174279 }
   estimates:
     fructose sorbitol mannitol: 0 It is made from soya protein, and holds next to no fructose or sugar alcohols.
     fructans galactans: 0 A teaspoon brings few fructans or galactans.

@@ -5,7 +5,7 @@ tomato soup:
   roles: soup
   made: { canned tomato: 50, vegetable stock: 39, onion: 7, olive oil: 2, sugar: 1, garlic: 0.5 }
   often: { cream: 5, wheat flour: 1.5, cornflour: 1, basil: 0.5 }
-  rows: { cofid: 17-636, nickel: soup-tomato-canned-condensed-prepared-with-water }
+  rows: { bls: X446643, cofid: 17-636, nickel: soup-tomato-canned-condensed-prepared-with-water }
   tips:
     gluten wheat: Canned tomato soup is often thickened with wheat flour. Chilled cartons more often go without.
 cream of tomato soup:
@@ -54,7 +54,7 @@ mushroom soup:
   roles: soup
   made: { vegetable stock: 52, mushroom: 22, milk: 10, cream: 7, onion: 5, butter: 2, wheat flour: 2 }
   often: { chicken stock: 30, cornflour: 1.5, garlic: 0.4 }
-  rows: { cofid: 17-635, nickel: soup-cream-of-mushroom-canned-condensed-prepared-with-water, oxalate: soup-cream-of-mushroom-canned-2-milk-added-2023 = 1 x 174540/1 }
+  rows: { bls: X448153, cofid: 17-635, nickel: soup-cream-of-mushroom-canned-condensed-prepared-with-water, oxalate: soup-cream-of-mushroom-canned-2-milk-added-2023 = 1 x 174540/1 }
   ignore:
     cofid fructose: The excess over glucose is no larger than the table's rounding, and the usual ingredients hold more glucose than fructose.
   tips:
@@ -234,7 +234,7 @@ gazpacho:
   roles: soup
   made: { tomato: 64, cucumber: 12, green pepper: 8, water: 6, onion: 4, olive oil: 4, red wine vinegar: 1.5, garlic: 0.5 }
   often: { white bread: 5 }
-  rows: { ciqual: 25967 }
+  rows: { bls: X469460, ciqual: 25967 }
   tips:
     gluten wheat: Traditional gazpacho has stale bread blended in. Many cartons leave it out.
 bouillabaisse:
@@ -299,6 +299,7 @@ lobster bisque:
   roles: soup
   made: { fish stock: 55, cream: 12, lobster: 10, white wine: 7, onion: 5, carrot: 3, celery: 3, butter: 3, tomato paste: 2 }
   often: { wheat flour: 2, brandy: 1.5, garlic: 0.3 }
+  rows: { bls: X459263 }
   tips:
     crustaceans: The shells are simmered in the soup, so even a smooth bisque carries their allergens.
 oxtail soup:
@@ -316,7 +317,7 @@ beef and vegetable soup:
   roles: soup
   made: { beef stock: 56, beef: 10, peeled potato: 10, canned tomato: 9, carrot: 7, onion: 5, celery: 3 }
   often: { peas: 3, pearl barley: 5, sweetcorn: 3, garlic: 0.3 }
-  rows: { nickel: soup-vegetable-beef-canned-ready-to-serve }
+  rows: { bls: X462063, nickel: soup-vegetable-beef-canned-ready-to-serve }
 Scotch broth:
   id: 26036
   portion: 300 g, 1 bowl
@@ -352,7 +353,7 @@ goulash soup:
   roles: soup
   made: { water: 46, beef: 18, peeled potato: 15, onion: 9, red pepper: 5, tomato: 4, vegetable oil: 1.5, paprika: 1, garlic: 0.4, caraway seeds: 0.1 }
   often: { beef stock: 40, lard: 1.5, wheat flour: 1.5, egg pasta: 4 }
-  rows: { cofid: 17-796 }
+  rows: { bls: X456133, cofid: 17-796 }
 solyanka:
   id: 26040
   also: [soljanka]
@@ -421,7 +422,7 @@ instant soup:
 coleslaw:
   id: 26048
   also: [slaw]
-  portion: 80 g, 2 heaped tablespoons
+  portion: 110 g, half a cup
   roles: side salad
   made: { cabbage: 55, mayonnaise: 28, carrot: 15, sugar: 1, vinegar: 1 }
   often: { onion: 4, cream: 3, celery seed: 0.1 }
@@ -698,5 +699,6 @@ prawn cocktail:
   portion: 140 g, 1 serving
   roles: [small bite, side salad]
   made: { prawns: 48, Marie Rose sauce: 28, iceberg lettuce: 23, lemon juice: 1 }
+  rows: { bls: X1A9000 }
   tips:
     fish: The pink sauce often has Worcestershire sauce in it, which holds anchovy.
