@@ -6,7 +6,7 @@ yeast:
   roles: raising agent
   is: yeast
   family: food yeasts
-  rows: { bls: R458000 }
+  rows: { cofid: 17-379, bls: R458000 }
   tips:
     gluten wheat: Plain yeast has no gluten, but a few sachets add wheat starch or flour improvers.
     yeast: Soda bread and many flatbreads rise without it.
@@ -40,6 +40,7 @@ bicarbonate of soda:
   roles: raising agent
   is: mineral
   family: purified baking aids
+  rows: { cofid: 17-356 }
 baking powder:
   id: 21005
   also: [double-acting baking powder]
@@ -47,7 +48,7 @@ baking powder:
   roles: raising agent
   is: [mineral, plant]
   family: purified baking aids
-  rows: { bls: R421100, nickel: baking-powder }
+  rows: { cofid: 17-355, bls: R421100, nickel: baking-powder }
   risks:
     corn: Cornflour is the usual filler.
     gluten wheat: Some brands use wheat flour or wheat starch as the filler.
@@ -72,6 +73,7 @@ cream of tartar:
   roles: raising agent
   is: plant
   family: purified baking aids
+  rows: { cofid: 17-358 }
 baker's ammonia:
   id: 21008
   also: [hartshorn]
@@ -106,6 +108,7 @@ agar:
   roles: setting agent
   is: alga
   family: kitchen gums and gels
+  rows: { cofid: 13-146 }
 pectin:
   id: 21011
   also: [fruit pectin, apple pectin, citrus pectin]
@@ -319,6 +322,8 @@ pea protein:
   roles: protein powder
   is: plant
   family: plant protein powders
+  estimates:
+    galactans: 2 Well-refined isolates hold few galactans, but other pea protein keeps a good deal, and labels do not always say which it is.
   tips:
     peanuts: Peas are legumes, and some people with a peanut allergy react to concentrated pea protein.
     fructans galactans: Choose a plain isolate with no inulin or chicory fibre.
@@ -431,6 +436,7 @@ royal icing:
   portion: 20 g, 1 tablespoon
   roles: cake topping
   made: { icing sugar: 86, egg white: 13, lemon juice: 1 }
+  rows: { cofid: 17-805 }
   tips:
     egg: Glacé icing, made with water, sets without egg.
 glacé icing:
@@ -440,6 +446,7 @@ glacé icing:
   wiki: Icing (food)
   roles: cake topping
   made: { icing sugar: 87, water: 13 }
+  rows: { cofid: 17-583 }
 buttercream:
   id: 21043
   also: [butter icing, vanilla frosting, frosting]
@@ -447,6 +454,7 @@ buttercream:
   roles: cake topping
   made: { icing sugar: 63, butter: 32, milk: 4, vanilla extract: 1 }
   often: { soya lecithin: 0.3, glucose syrup: 4 }
+  rows: { cofid: 17-783 }
   risks:
     egg: Swiss, Italian and French buttercreams are made with egg.
 chocolate icing:
@@ -539,6 +547,8 @@ sweet shortcrust pastry:
   made: { wheat flour: 49, butter: 27, sugar: 16, egg: 8 }
   often: { almonds: 5 }
   rows: { bls: Y8A8030 }
+  estimates:
+    fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
   overrule:
     galactans: 0 A slice holds too little ground almond for its galactans to count.
 puff pastry:
@@ -625,6 +635,7 @@ pancake mix:
   roles: baking flour
   made: { wheat flour: 84, sugar: 10, baking powder: 4.5, salt: 1.5 }
   often: { skimmed milk powder: 4, soya lecithin: 0.3 }
+  rows: { usda: 172772 }
   risks:
     egg: Some mixes hold dried egg, and most others are made up with eggs.
 vegetable glycerine:

@@ -16,7 +16,7 @@ white bread:
 breadcrumbs:
   id: 7002
   also: [dried breadcrumbs, white breadcrumbs, breading]
-  portion: 20 g, 3 tablespoons
+  portion: 27 g, 4 tablespoons
   wiki: Breadcrumbs
   roles: [coating, binder]
   made: { wheat flour: 96, yeast: 1.8, salt: 1.5 }
@@ -83,7 +83,7 @@ seeded bread:
   roles: sliced bread
   made: { wheat flour: 55, water: 31, sunflower seeds: 4, linseed: 4, pumpkin seeds: 2, poppy seeds: 1.5, yeast: 1.5, salt: 1 }
   often: { sesame seeds: 2 }
-  rows: { frida: 991 }
+  rows: { bls: B516000, frida: 991 }
   risks:
     soy: Packaged loaves and rolls often hold a little soya flour.
 
@@ -196,6 +196,7 @@ milk bread:
   roles: sliced bread
   made: { wheat flour: 58, milk: 32, sugar: 6, butter: 6, yeast: 1.2, salt: 1 }
   often: { egg: 6 }
+  rows: { bls: D7A5400 }
   risks:
     soy: Packaged loaves and rolls often hold a little soya flour.
 
@@ -298,7 +299,7 @@ burger bun:
   roles: bread roll
   made: { wheat flour: 62, water: 27, sugar: 5, rapeseed oil: 3, yeast: 1.8, salt: 1 }
   often: { egg: 2, milk: 5 }
-  rows: { nickel: bread-white-roll-bun-hamburger-hotdog }
+  rows: { ciqual: 7259, nickel: bread-white-roll-bun-hamburger-hotdog }
   risks:
     soy: Packaged loaves and rolls often hold a little soya flour.
     corn: American buns are often sweetened with corn syrup.
@@ -313,7 +314,7 @@ hot dog bun:
   roles: bread roll
   made: { wheat flour: 62, water: 27, sugar: 5, rapeseed oil: 3, yeast: 1.8, salt: 1 }
   often: { milk: 5 }
-  rows: { frida: 766, nickel: bread-white-roll-bun-hamburger-hotdog }
+  rows: { ciqual: 7259, frida: 766, nickel: bread-white-roll-bun-hamburger-hotdog }
   risks:
     soy: Packaged loaves and rolls often hold a little soya flour.
     corn: American buns are often sweetened with corn syrup.
@@ -499,7 +500,7 @@ roti:
   roles: [flatbread, wrapper]
   made: { wholemeal flour: 64, water: 35, salt: 0.6 }
   often: { ghee: 4 }
-  rows: { cofid: 11-459 }
+  rows: { usda: 174075, cofid: 11-459 }
   tips:
     dairy: It is often brushed with ghee after cooking. Ask for it dry.
 
@@ -531,6 +532,7 @@ puri:
   roles: flatbread
   made: { wholemeal flour: 60, water: 20, vegetable oil: 19, salt: 0.8 }
   often: { ghee: 3 }
+  rows: { cofid: 11-911 }
   estimates:
     oxalate: 2 The bran in the flour brings more oxalate than white bread has.
 
@@ -559,7 +561,7 @@ wholemeal wrap:
 corn tortilla:
   id: 7052
   also: [maize tortilla]
-  portion: 48 g, 2 small tortillas
+  portion: 72 g, 3 small tortillas
   roles: [wrapper, flatbread]
   made: { masa harina: 58, water: 41, salt: 0.5 }
   rows: { nickel: tortilla-corn, oxalate: tortillas-corn-2023 = 2 x 175036/3 }
@@ -571,7 +573,7 @@ corn tortilla:
 taco shell:
   id: 7053
   also: [tostada shell]
-  portion: 26 g, 2 shells
+  portion: 39 g, 3 shells
   wiki: Hard-shell taco
   roles: wrapper
   made: { masa harina: 78, vegetable oil: 21, salt: 1 }
@@ -649,7 +651,7 @@ pizza base:
 panko:
   id: 7061
   also: [panko breadcrumbs, Japanese breadcrumbs]
-  portion: 20 g, 5 tablespoons
+  portion: 28 g, 7 tablespoons
   wiki: Breadcrumbs
   roles: coating
   made: { wheat flour: 94, sugar: 3, yeast: 1.8, salt: 1 }
@@ -673,6 +675,8 @@ zwieback:
   made: { wheat flour: 82, sugar: 11, vegetable oil: 5, yeast: 1.8, salt: 0.8 }
   often: { skimmed milk powder: 2, egg: 3, soya lecithin: 0.3 }
   rows: { bls: D038000 }
+  estimates:
+    fructans: 1 The wheat in one serving comes close to the fructan limit, and a second helping passes it.
 
 Melba toast:
   id: 7064
@@ -680,6 +684,8 @@ Melba toast:
   portion: 20 g, 6 slices
   roles: cracker
   made: { wheat flour: 93, sugar: 2, vegetable oil: 2, yeast: 1.8, salt: 1.2 }
+  estimates:
+    fructans: 1 The wheat in one serving comes close to the fructan limit, and a second helping passes it.
 
 croutons:
   id: 7065
@@ -721,6 +727,8 @@ cream cracker:
   roles: cracker
   made: { wheat flour: 85, palm oil: 13, salt: 1.3, yeast: 0.7 }
   rows: { frida: 1122, cofid: 11-820 }
+  estimates:
+    fructans: 1 The wheat in one serving comes close to the fructan limit, and a second helping passes it.
   tips:
     dairy lactose: The name comes from the way the dough is mixed. They hold no cream.
 
@@ -730,16 +738,20 @@ water biscuit:
   portion: 20 g, 6 small biscuits
   roles: cracker
   made: { wheat flour: 92, palm oil: 7, salt: 1 }
+  estimates:
+    fructans: 1 The wheat in one serving comes close to the fructan limit, and a second helping passes it.
 
 saltine:
   id: 7070
   also: [saltine cracker, soda cracker]
-  portion: 15 g, 5 crackers
+  portion: 18 g, 6 crackers
   wiki: Saltine cracker
   roles: cracker
   made: { wheat flour: 87, vegetable oil: 9, salt: 2.5, yeast: 0.6, bicarbonate of soda: 0.6 }
   often: { soya oil: 5 }
-  rows: { nickel: crackers-saltine }
+  rows: { usda: 172746, nickel: crackers-saltine }
+  estimates:
+    fructans: 1 The wheat in one serving comes close to the fructan limit, and a second helping passes it.
 
 cracker:
   id: 7071

@@ -38,7 +38,7 @@ graham cracker:
   roles: biscuit
   made: { wheat flour: 48, wholemeal flour: 22, sugar: 22, vegetable oil: 9, baking powder: 1 }
   often: { honey: 3, soya lecithin: 0.4 }
-  rows: { nickel: crackers-graham }
+  rows: { usda: 174957, nickel: crackers-graham }
 
 shortbread:
   id: 22005
@@ -47,6 +47,7 @@ shortbread:
   roles: biscuit
   made: { wheat flour: 53, butter: 33, sugar: 17 }
   often: { cornflour: 6 }
+  rows: { cofid: 11-802 }
   estimates:
     fructans: 1 The wheat in one serving comes close to the fructan limit, and a second helping passes it.
   tips:
@@ -67,11 +68,13 @@ butter biscuit:
 chocolate chip cookie:
   id: 22007
   also: [cookie]
-  portion: 35 g, 1 large cookie
+  portion: 45 g, 1 large cookie
   roles: biscuit
   made: { wheat flour: 35, dark chocolate: 22, sugar: 22, butter: 18, egg: 6, baking powder: 0.5 }
   often: { vanilla extract: 0.3, hazelnuts: 4, whey powder: 1 }
   rows: { bls: D7A2000, frida: 1574, nickel: cookies-chocolate-chip }
+  estimates:
+    fructans: 1 The wheat in one serving comes close to the fructan limit, and a second helping passes it.
 
 oat biscuit:
   id: 22008
@@ -98,22 +101,27 @@ ginger biscuit:
 custard cream:
   id: 22010
   also: [sandwich biscuit, vanilla cream biscuit]
-  portion: 25 g, 2 biscuits
+  portion: 38 g, 3 biscuits
   roles: biscuit
   made: { wheat flour: 47, sugar: 30, palm oil: 21, whey powder: 2, baking powder: 0.6 }
   often: { soya lecithin: 0.3, glucose syrup: 1, vanilla extract: 0.1 }
+  rows: { bls: D7B1000 }
+  estimates:
+    fructans: 1 The wheat in one serving comes close to the fructan limit, and a second helping passes it.
   risks:
     sulfites: Factory biscuit dough is often softened with sodium metabisulfite.
 
 chocolate sandwich biscuit:
   id: 22011
   also: [Oreo, bourbon biscuit, bourbon cream]
-  portion: 28 g, 2 biscuits
+  portion: 42 g, 3 biscuits
   wiki: Sandwich cookie
   roles: biscuit
   made: { wheat flour: 42, sugar: 34, palm oil: 19, cocoa powder: 4.5, baking powder: 0.6 }
   often: { soya lecithin: 0.4, glucose-fructose syrup: 2, whey powder: 2 }
   rows: { bls: D630600, nickel: cookies-sandwich-with-cr-me-filling }
+  estimates:
+    fructans: 1 The wheat in one serving comes close to the fructan limit, and a second helping passes it.
 
 jam biscuit:
   id: 22012
@@ -123,6 +131,9 @@ jam biscuit:
   roles: biscuit
   made: { wheat flour: 44, raspberry jam: 27, sugar: 15, palm oil: 15 }
   often: { butter: 12, egg: 4, ground almonds: 6, soya lecithin: 0.2 }
+  rows: { cofid: 11-804 }
+  estimates:
+    fructans: 1 The wheat in one serving comes close to the fructan limit, and a second helping passes it.
 
 wafer biscuit:
   id: 22013
@@ -151,6 +162,7 @@ fig roll:
   roles: biscuit
   made: { wheat flour: 36, dried fig: 28, sugar: 16, glucose syrup: 12, palm oil: 8 }
   often: { whey powder: 1, soya lecithin: 0.2 }
+  rows: { cofid: 11-805 }
   risks:
     sulfites: Factory biscuit dough is often softened with sodium metabisulfite.
 
@@ -214,6 +226,7 @@ macaron:
   roles: biscuit
   made: { icing sugar: 42, ground almonds: 26, egg white: 17, butter: 9, cream: 6 }
   often: { food colouring: 0.1, white chocolate: 10, pistachios: 4 }
+  rows: { ciqual: 23024 }
   tips:
     gluten: The shells are made from almonds, but some fillings use biscuit or flour.
 
@@ -312,6 +325,7 @@ flapjack:
   roles: [snack bar, cake]
   made: { oats: 45, butter: 23, golden syrup: 17, brown sugar: 16 }
   often: { wheat flour: 4, margarine: 15 }
+  rows: { cofid: 11-814 }
   risks:
     treeNuts peanuts: Often made beside tree nuts and peanuts, and many packs warn that it may contain them.
   tips:
@@ -336,6 +350,7 @@ Victoria sponge:
   roles: cake
   made: { wheat flour: 22, sugar: 23, butter: 21, egg: 21, raspberry jam: 14, baking powder: 0.8 }
   often: { buttercream: 15 }
+  rows: { cofid: 11-831 }
   estimates:
     fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
 
@@ -369,10 +384,12 @@ birthday cake:
 cupcake:
   id: 22036
   also: [fairy cake, butterfly cake]
-  portion: 60 g, 1 cupcake
+  portion: 90 g, 1 iced cupcake
   roles: cake
   made: { buttercream: 35, wheat flour: 17, sugar: 17, butter: 15, egg: 15, baking powder: 0.6 }
   often: { sprinkles: 1.5, milk: 4 }
+  estimates:
+    fructans: 1 The wheat in one serving comes close to the fructan limit, and a second helping passes it.
   risks:
     treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
 
@@ -412,6 +429,7 @@ carrot cake:
   roles: cake
   made: { cream cheese frosting: 20, carrot: 18, wheat flour: 17, brown sugar: 17, vegetable oil: 13, egg: 11, walnuts: 5, cinnamon: 0.4, baking powder: 0.7 }
   often: { sultanas: 5 }
+  rows: { bls: D4A8400 }
   tips:
     treeNuts: Walnuts are often chopped into the cake itself, even when none show on top.
 
@@ -449,6 +467,7 @@ banana bread:
   roles: cake
   made: { ripe banana: 32, wheat flour: 26, sugar: 18, butter: 13, egg: 12, baking powder: 1 }
   often: { walnuts: 7 }
+  rows: { cofid: 11-1029 }
   tips:
     fructans: Bananas gain fructans as they ripen, and this is baked with the ripest.
 
@@ -472,6 +491,7 @@ ginger cake:
   roles: cake
   made: { wheat flour: 29, golden syrup: 16, black treacle: 12, milk: 15, butter: 12, brown sugar: 11, egg: 8, ground ginger: 1 }
   often: { oats: 12 }
+  rows: { cofid: 11-1079 }
 
 malt loaf:
   id: 22047
@@ -505,6 +525,7 @@ Battenberg cake:
   roles: cake
   made: { marzipan: 33, Madeira cake: 60, apricot jam: 7, food colouring: 0.05 }
   often: { soya lecithin: 0.2 }
+  rows: { cofid: 11-835 }
 
 Black Forest gateau:
   id: 22051
@@ -583,6 +604,7 @@ bran muffin:
   roles: cake
   made: { buttermilk: 28, wheat flour: 19, brown sugar: 16, wheat bran: 14, vegetable oil: 10, egg: 9, raisins: 8, baking powder: 1 }
   often: { honey: 4 }
+  rows: { cofid: 11-1095 }
 
 scone:
   id: 22060
@@ -602,6 +624,7 @@ fruit scone:
   wiki: Scone
   roles: cake
   made: { scone: 85, sultanas: 15 }
+  rows: { cofid: 11-993 }
 
 millionaire's shortbread:
   id: 22062
@@ -638,6 +661,7 @@ jam doughnut:
   roles: [sweet pastry, cake]
   made: { doughnut: 82, raspberry jam: 18 }
   often: { apple sauce: 5 }
+  rows: { cofid: 11-849 }
 
 churros:
   id: 22066
@@ -667,6 +691,7 @@ hot cross bun:
   roles: [sweet pastry, cake]
   made: { wheat flour: 46, milk: 22, mixed dried fruit: 20, sugar: 6, butter: 5, yeast: 1.5, mixed spice: 0.5 }
   often: { egg: 5 }
+  rows: { cofid: 11-1084 }
   risks:
     soy: Shop versions often hold a little soya flour.
 
@@ -737,12 +762,14 @@ Eccles cake:
   roles: sweet pastry
   made: { puff pastry: 48, currants: 34, brown sugar: 11, butter: 7, mixed spice: 0.4 }
   often: { mixed peel: 4 }
+  rows: { cofid: 11-838 }
 
 mince pie:
   id: 22077
   portion: 58 g, 1 pie
   roles: sweet pastry
   made: { shortcrust pastry: 52, sweet mincemeat: 45, sugar: 4 }
+  rows: { cofid: 11-848 }
   tips:
     meat beef: Traditional mincemeat is made with beef suet. Most shop pies use vegetable fat.
 
@@ -753,6 +780,7 @@ jam tart:
   wiki: Tart
   roles: sweet pastry
   made: { shortcrust pastry: 55, jam: 45 }
+  rows: { cofid: 11-846 }
 
 Bakewell tart:
   id: 22079
@@ -761,6 +789,7 @@ Bakewell tart:
   roles: sweet pastry
   made: { shortcrust pastry: 35, ground almonds: 15, sugar: 15, butter: 13, egg: 12, raspberry jam: 12 }
   often: { glacé icing: 15, glacé cherry: 3 }
+  rows: { cofid: 11-1028 }
 
 custard tart:
   id: 22080
@@ -769,6 +798,7 @@ custard tart:
   roles: sweet pastry
   made: { milk: 40, shortcrust pastry: 34, egg: 15, sugar: 13 }
   often: { cornflour: 2, nutmeg: 0.1, cinnamon: 0.1 }
+  rows: { cofid: 11-1058 }
   estimates:
     fructans: 1 The wheat in one serving comes close to the fructan limit, and a large one passes it.
 
@@ -789,6 +819,7 @@ lemon tart:
   roles: sweet pastry
   made: { shortcrust pastry: 32, sugar: 22, egg: 21, cream: 13, lemon juice: 13, lemon zest: 0.7 }
   often: { ground almonds: 3 }
+  rows: { ciqual: 23485 }
   estimates:
     fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
 
@@ -843,13 +874,14 @@ pumpkin pie:
   portion: 130 g, 1 slice
   roles: [hot pudding, sweet pastry]
   made: { canned pumpkin: 35, evaporated milk: 26, shortcrust pastry: 22, sugar: 13, egg: 9, mixed spice: 0.5 }
-  rows: { nickel: pie-pumpkin-fresh-frozen }
+  rows: { usda: 172787, nickel: pie-pumpkin-fresh-frozen }
 
 pecan pie:
   id: 22089
   portion: 110 g, 1 slice
   roles: [hot pudding, sweet pastry]
   made: { shortcrust pastry: 25, corn syrup: 25, pecans: 19, egg: 15, brown sugar: 13, butter: 5 }
+  rows: { usda: 175021 }
   estimates:
     fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
 
@@ -858,6 +890,7 @@ lemon meringue pie:
   portion: 115 g, 1 slice
   roles: [hot pudding, sweet pastry]
   made: { sugar: 28, shortcrust pastry: 25, egg: 18, water: 13, lemon juice: 10, butter: 4, cornflour: 4 }
+  rows: { cofid: 11-548 }
   estimates:
     fructans: 1 The wheat in one slice comes close to the fructan limit, and a thick slice passes it.
 
@@ -873,6 +906,7 @@ banoffee pie:
   roles: [hot pudding, sweet pastry]
   made: { dulce de leche: 30, banana: 23, cream: 21, digestive biscuit: 18, butter: 8 }
   often: { dark chocolate: 1.9 }
+  rows: { cofid: 12-394 }
 
 treacle tart:
   id: 22093
@@ -880,6 +914,7 @@ treacle tart:
   roles: [hot pudding, sweet pastry]
   made: { golden syrup: 46, shortcrust pastry: 34, breadcrumbs: 13, lemon juice: 3, cream: 5 }
   often: { egg: 5 }
+  rows: { cofid: 11-1126 }
   risks:
     soy: Shop versions often hold a little soya flour.
 
@@ -913,6 +948,7 @@ buckwheat pancake:
   roles: sweet breakfast
   made: { water: 62, buckwheat flour: 34, butter: 4, salt: 0.7 }
   often: { egg: 8, wheat flour: 10, milk: 20 }
+  rows: { ciqual: 23801 }
   tips:
     gluten wheat: Many recipes add wheat flour, and crêperies use one hotplate for both.
 
@@ -935,6 +971,7 @@ apple crumble:
   roles: hot pudding
   made: { apple: 58, wheat flour: 19, sugar: 15, butter: 11 }
   often: { oats: 6, cinnamon: 0.2 }
+  rows: { ciqual: 23493 }
   risks:
     treeNuts: The topping often includes almonds, walnuts or pecans.
   tips:
@@ -985,6 +1022,7 @@ Christmas pudding:
   roles: hot pudding
   made: { mixed dried fruit: 42, wheat flour: 8, breadcrumbs: 8, brown sugar: 13, vegetable suet: 9, egg: 9, apple: 6, brandy: 3, mixed spice: 0.5 }
   often: { almonds: 3, stout: 5, butter: 3, suet: 9 }
+  rows: { cofid: 11-1022 }
   tips:
     meat beef: Many shop puddings use vegetable suet and are marked vegetarian.
 
@@ -995,6 +1033,7 @@ bread and butter pudding:
   roles: hot pudding
   made: { milk: 38, white bread: 20, egg: 13, cream: 12, sugar: 8, butter: 6, sultanas: 6 }
   often: { nutmeg: 0.1 }
+  rows: { cofid: 11-1037 }
   risks:
     soy: Shop versions often hold a little soya flour.
 
@@ -1042,6 +1081,7 @@ tapioca pudding:
   roles: [creamy dessert, hot pudding]
   made: { milk: 82, sugar: 10, tapioca starch: 7 }
   often: { egg: 6, vanilla extract: 0.3 }
+  rows: { usda: 169614 }
 
 custard:
   id: 22110
@@ -1071,6 +1111,7 @@ crème caramel:
   roles: creamy dessert
   made: { milk: 60, egg: 22, sugar: 19, vanilla extract: 0.3 }
   often: { glucose syrup: 4, condensed milk: 25 }
+  rows: { bls: Y860463 }
   tips:
     lactose: It sets just as well with lactose-free milk.
 
@@ -1100,6 +1141,7 @@ chocolate mousse:
   roles: creamy dessert
   made: { dark chocolate: 32, egg: 32, cream: 28, sugar: 8 }
   often: { gelatine: 0.7, skimmed milk powder: 4 }
+  rows: { bls: M861000 }
   tips:
     egg: The egg in a fresh mousse is raw, so it can affect people who manage baked egg.
 
@@ -1121,7 +1163,7 @@ jelly:
   roles: creamy dessert
   made: { water: 82, sugar: 15, gelatine: 1.9, citric acid: 0.4 }
   often: { food colouring: 0.05, glucose-fructose syrup: 6 }
-  rows: { nickel: gelatin-dessert-strawberry }
+  rows: { cofid: 12-237, nickel: gelatin-dessert-strawberry }
   estimates:
     salicylate: 1 Fruit flavourings can bring salicylates.
   tips:
@@ -1134,6 +1176,7 @@ trifle:
   roles: creamy dessert
   made: { custard: 33, jelly: 22, cream: 18, sponge cake: 14, strawberry: 13 }
   often: { sherry: 3, almonds: 1.5 }
+  rows: { cofid: 12-600 }
 
 tiramisu:
   id: 22119
@@ -1141,6 +1184,7 @@ tiramisu:
   roles: creamy dessert
   made: { mascarpone: 38, sponge fingers: 18, coffee: 18, egg: 16, sugar: 9, cocoa powder: 1 }
   often: { Marsala: 3, cream: 12, gelatine: 0.3 }
+  rows: { ciqual: 19698 }
   tips:
     egg: The cream usually holds raw egg, and the sponge fingers hold baked egg.
 
@@ -1151,6 +1195,7 @@ cheesecake:
   roles: creamy dessert
   made: { cream cheese: 48, sugar: 15, digestive biscuit: 14, egg: 11, sour cream: 8, butter: 5 }
   often: { vanilla extract: 0.3, lemon juice: 1, cornflour: 1.5 }
+  rows: { ciqual: 23001 }
   risks:
     treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
   tips:
@@ -1178,6 +1223,7 @@ pavlova:
   roles: creamy dessert
   made: { cream: 35, strawberry: 30, sugar: 24, egg white: 13, cornflour: 0.7 }
   often: { kiwi fruit: 8, passion fruit: 4 }
+  rows: { cofid: 12-552 }
 
 zabaglione:
   id: 22123
@@ -1302,6 +1348,7 @@ lemon sorbet:
   roles: frozen dessert
   made: { water: 54, sugar: 26, lemon juice: 20 }
   often: { glucose syrup: 5, egg white: 1.5 }
+  rows: { bls: Y996440 }
   risks:
     dairy: Some brands add milk protein, and most are made on the same machines as ice cream.
   tips:
@@ -1325,7 +1372,7 @@ ice lolly:
   roles: frozen dessert
   made: { water: 77, sugar: 17, glucose syrup: 5, citric acid: 0.5 }
   often: { apple juice: 15, orange juice: 15, food colouring: 0.05 }
-  rows: { nickel: popsicle-fruit-flavored }
+  rows: { usda: 168813, nickel: popsicle-fruit-flavored }
   tips:
     fructose sorbitol: Many are based on apple juice, whatever the flavour.
 
@@ -1453,6 +1500,7 @@ gajar halwa:
   roles: creamy dessert
   made: { carrot: 70, milk: 65, sugar: 17, ghee: 8, cardamom: 0.2 }
   often: { cashews: 3, raisins: 2, khoa: 10 }
+  rows: { cofid: 17-798 }
 
 sooji halwa:
   id: 22150
@@ -1462,6 +1510,7 @@ sooji halwa:
   roles: creamy dessert
   made: { water: 44, sugar: 22, semolina: 19, ghee: 15, cardamom: 0.2 }
   often: { cashews: 3, raisins: 2, milk: 25 }
+  rows: { cofid: 17-799 }
 
 mango sticky rice:
   id: 22151
@@ -1580,6 +1629,7 @@ egg custard:
   roles: [creamy dessert, hot pudding]
   made: { milk: 62, cream: 14, egg yolk: 13, sugar: 11, vanilla extract: 0.3 }
   often: { cornflour: 1.5 }
+  rows: { cofid: 12-573 }
 
 pastry cream:
   id: 22165
@@ -1589,6 +1639,7 @@ pastry cream:
   roles: creamy dessert
   made: { milk: 70, sugar: 15, egg yolk: 11, cornflour: 5, vanilla extract: 0.3 }
   often: { wheat flour: 4, butter: 3 }
+  rows: { bls: R940000 }
 
 toaster pastry:
   id: 22166
@@ -1597,7 +1648,7 @@ toaster pastry:
   roles: [sweet breakfast, sweet pastry]
   made: { wheat flour: 42, sugar: 20, glucose-fructose syrup: 20, vegetable oil: 10, apple sauce: 5, strawberry: 3, baking powder: 0.6 }
   often: { gelatine: 0.2, soya lecithin: 0.2, whey powder: 1, food colouring: 0.05 }
-  rows: { nickel: breakfast-tart-toaster-pastry }
+  rows: { usda: 167927, nickel: breakfast-tart-toaster-pastry }
   estimates:
     fructans: 1 The wheat in one pastry comes close to the fructan limit, and a twin pack passes it.
   tips:
@@ -1606,10 +1657,11 @@ toaster pastry:
 peanut butter cookie:
   id: 22167
   also: [peanut biscuit]
-  portion: 35 g, 1 large cookie
+  portion: 45 g, 1 large cookie
   roles: biscuit
   made: { sugar: 30, wheat flour: 26, peanut butter: 25, butter: 14, egg: 7, baking powder: 0.5 }
   often: { soya lecithin: 0.2 }
+  rows: { bls: D7A2200 }
   risks:
     treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
 
@@ -1619,3 +1671,4 @@ spotted dick:
   roles: hot pudding
   made: { wheat flour: 33, milk: 21, currants: 19, vegetable suet: 15, sugar: 11, baking powder: 1 }
   often: { suet: 15, egg: 7, lemon zest: 0.3 }
+  rows: { cofid: 11-1122 }

@@ -30,6 +30,7 @@ instant porridge:
   made: { oats: 68, sugar: 16, skimmed milk powder: 16 }
   often: { soya lecithin: 0.3 }
   estimates:
+    fructans galactans: 1 A full serving of quick oats tests moderate in fructans and galactans, where rolled oats test low.
     nickel: 3 It holds as many oats as porridge made with water, which measures very high in nickel.
   tips:
     lactose dairy: Pots that need only water hold milk powder. Plain sachets are usually just oats.
@@ -67,7 +68,7 @@ muesli:
   roles: cold cereal
   made: { oats: 45, wheat: 27, raisins: 19, hazelnuts: 3, almonds: 3 }
   often: { dried apricot: 3, whey powder: 3, barley malt extract: 1 }
-  rows: { frida: 396, fodmap: muesli }
+  rows: { bls: C512600, frida: 396, fodmap: muesli }
   tips:
     fodmap fructans fructose: Dried fruit and wheat flakes bring most of the FODMAPs. Mix your own from oats and pumpkin seeds.
 
@@ -363,6 +364,7 @@ breakfast cereal:
   roles: cold cereal
   made: { wheat: 45, cornmeal: 20, rice flour: 15, sugar: 17, barley malt extract: 1.8, salt: 0.8 }
   often: { oats: 15, skimmed milk powder: 1, soya lecithin: 0.3, honey: 1.5 }
+  rows: { ciqual: 32003 }
   risks:
     treeNuts peanuts: Many cereals hold nuts or are made beside them.
   tips:

@@ -850,6 +850,7 @@ buffalo mozzarella:
   is: milk
   family: unripened cheese
   traits: [cultured]
+  rows: { ciqual: 19591 }
   estimates:
     lactose: 0 Souring and stretching the curd in hot water leave little lactose in a portion.
   risks:

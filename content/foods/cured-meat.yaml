@@ -35,7 +35,7 @@ pork sausage:
   roles: sausage
   made: { pork mince: 75, water: 12, rusk: 10, salt: 1.5, black pepper: 0.2, sage: 0.2, mace: 0.1 }
   often: { onion powder: 0.4, dextrose: 0.5, yeast extract: 0.2 }
-  rows: { nickel: pork-sausage-link-patty-pan-cooked, oxalate: sausage-cooked-pork-beef-2023 = 2 oz }
+  rows: { cofid: 19-510, nickel: pork-sausage-link-patty-pan-cooked, oxalate: sausage-cooked-pork-beef-2023 = 2 oz }
   estimates:
     histamine: 2 Sausage meat is minced and then kept for days, which gives histamine time to form.
   risks:
@@ -116,6 +116,7 @@ Italian sausage:
   roles: sausage
   made: { pork mince: 96, salt: 1.8, fennel seeds: 0.6, black pepper: 0.3 }
   often: { garlic: 1, paprika: 0.6, red wine: 1.5, dextrose: 0.5 }
+  rows: { usda: 174586 }
 
 Toulouse sausage:
   id: 15009
@@ -199,6 +200,7 @@ saveloy:
   made: { pork belly: 62, water: 24, rusk: 8, potato starch: 3, curing salt: 1.8, black pepper: 0.2, paprika: 0.2 }
   often: { food colouring: 0.05, onion powder: 0.3, dextrose: 0.5, mustard powder: 0.2 }
   traits: [cured, smoked]
+  rows: { cofid: 19-319 }
   risks:
     beef: The skin is often made from beef collagen.
     sulfites: Often preserved with sulfites.
@@ -307,6 +309,7 @@ haggis:
   roles: [cooked breakfast, sausage]
   made: { lamb: 35, lamb's liver: 15, oats: 20, suet: 15, onion: 8, water: 5, salt: 1.5, black pepper: 0.5, ground coriander: 0.3 }
   often: { pork liver: 8 }
+  rows: { cofid: 19-132 }
   estimates:
     fructans: 2 It is well seasoned with fresh or dried onion, which is rich in fructans.
   tips:
@@ -387,7 +390,7 @@ air-dried ham:
   made: { pork: 130, salt: 4, curing salt: 1 }
   often: { black pepper: 0.2, dextrose: 0.4 }
   traits: [cured, aged]
-  rows: { frida: 1060, amines: [ham-provencal-ripened-2021-0062, ham-polish-ripened-2021-0062, gammon-ripened-2021-0062] }
+  rows: { ciqual: 28812, frida: 1060, amines: [ham-provencal-ripened-2021-0062, ham-polish-ripened-2021-0062, gammon-ripened-2021-0062] }
 
 Black Forest ham:
   id: 15030
@@ -469,7 +472,7 @@ chorizo:
   made: { pork: 80, pork belly: 40, smoked paprika: 3, curing salt: 1.9, garlic: 1 }
   often: { dextrose: 0.7, skimmed milk powder: 1.5 }
   traits: [aged, fermented]
-  rows: { amines: [chorizo-fermented-sausage-1990, chorizo-fermented-sausage-1997, chorizo-fermented-sausage-2004] }
+  rows: { cofid: 19-516, amines: [chorizo-fermented-sausage-1990, chorizo-fermented-sausage-1997, chorizo-fermented-sausage-2004] }
   risks:
     beef: The skin is often made from beef collagen.
     soy: A little soya protein is often added.
@@ -484,6 +487,7 @@ pepperoni:
   made: { pork: 70, pork belly: 45, paprika: 1.9, curing salt: 1.9, cayenne pepper: 0.3, garlic powder: 0.2 }
   often: { beef: 25, dextrose: 0.7, mustard powder: 0.3 }
   traits: [aged, fermented]
+  rows: { usda: 174575 }
   risks:
     celery: Celery is often in the seasoning, or is used as a natural curing agent.
   tips:
@@ -498,7 +502,7 @@ saucisson:
   made: { pork: 90, pork belly: 40, salt: 3, curing salt: 1, black pepper: 0.4 }
   often: { garlic: 0.3, lactose: 1.5, dextrose: 0.5, red wine: 1 }
   traits: [aged, fermented]
-  rows: { amines: [saucisson-industrial-fermented-sausage-1999, saucisson-traditional-fermented-sausage-1999] }
+  rows: { ciqual: 30301, amines: [saucisson-industrial-fermented-sausage-1999, saucisson-traditional-fermented-sausage-1999] }
   risks:
     beef: The skin is often made from beef collagen.
     treeNuts: Many kinds are studded with hazelnuts or walnuts.
@@ -630,7 +634,7 @@ sliced chicken:
   made: { chicken breast: 86, water: 11, salt: 1.7 }
   often: { potato starch: 1.9, dextrose: 0.7 }
   traits: [cured]
-  rows: { frida: 754 }
+  rows: { ciqual: 28963, frida: 754 }
   risks:
     celery: Celery is often in the seasoning, or is used as a natural curing agent.
     dairy: A little milk protein is often added as a binder.
@@ -719,7 +723,7 @@ pancetta:
   made: { pork belly: 115, salt: 2, curing salt: 1, black pepper: 0.4 }
   often: { garlic: 0.2, dextrose: 0.4 }
   traits: [cured, aged]
-  rows: { amines: bacon-ripened-2021-0062 }
+  rows: { ciqual: 28858, amines: bacon-ripened-2021-0062 }
 
 turkey bacon:
   id: 15056
@@ -729,6 +733,7 @@ turkey bacon:
   made: { turkey: 88, water: 9, curing salt: 1.8, sugar: 1 }
   often: { dextrose: 0.5 }
   traits: [cured, smoked]
+  rows: { usda: 171639 }
   risks:
     celery: Celery is often in the seasoning, or is used as a natural curing agent.
     soy: A little soya protein is often added.
@@ -790,6 +795,7 @@ rillettes:
   portion: 40 g, 2 tablespoons
   roles: pate
   made: { pork belly: 100, lard: 15, salt: 1.5, black pepper: 0.2 }
+  rows: { ciqual: 8001 }
   estimates:
     histamine: 1 Slow cooking and long storage give amines some time to form.
 

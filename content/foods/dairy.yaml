@@ -501,7 +501,7 @@ condensed milk:
 squirty cream:
   id: 10044
   also: [spray cream, aerosol cream, canned whipped cream]
-  portion: 15 g, 1 large swirl
+  portion: 20 g, 1 large swirl
   wiki: Whipped cream
   roles: cream
   made: { cream: 93, sugar: 7 }

@@ -107,6 +107,7 @@ salted egg:
   is: egg
   family: plain egg
   traits: [cured]
+  rows: { cofid: 12-814 }
 
 century egg:
   id: 13010
@@ -145,6 +146,7 @@ omelette:
   roles: [egg, cooked breakfast]
   made: { egg: 98, butter: 7, salt: 0.5 }
   often: { milk: 12 }
+  rows: { bls: Y730163 }
   tips:
     gluten wheat: Some American diners stir pancake batter into their omelettes, so ask.
 

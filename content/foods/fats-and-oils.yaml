@@ -460,6 +460,7 @@ olive oil spread:
   roles: spreading fat
   made: { water: 40, rapeseed oil: 25, olive oil: 20, palm oil: 14, salt: 1 }
   often: { whey powder: 1, soya lecithin: 0.3 }
+  rows: { cofid: 12-505 }
   tips:
     dairy: Many olive spreads add whey or buttermilk. Look for one marked vegan.
 

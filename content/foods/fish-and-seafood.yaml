@@ -305,7 +305,7 @@ pomfret:
   is: fish
   family: fresh fish
   traits: [spoilsQuickly]
-  rows: { salicylate: fish }
+  rows: { cofid: 16-125, salicylate: fish }
 
 carp:
   id: 16030
@@ -623,7 +623,7 @@ hilsa:
   is: fish
   family: fresh fish
   traits: [histidineRich]
-  rows: { salicylate: fish }
+  rows: { cofid: 16-184, salicylate: fish }
 
 canned tuna:
   id: 16059
@@ -782,7 +782,7 @@ hot-smoked salmon:
   is: fish
   family: preserved fish
   traits: [smoked, spoilsQuickly]
-  rows: { frida: 1553 }
+  rows: { cofid: 16-413, frida: 1553 }
 
 smoked trout:
   id: 16071
@@ -815,7 +815,7 @@ smoked cod:
   is: fish
   family: preserved fish
   traits: [smoked, spoilsQuickly]
-  rows: { amines: cod-atlantic-smoked-2021-0066 }
+  rows: { cofid: 16-491, amines: cod-atlantic-smoked-2021-0066 }
 
 smoked halibut:
   id: 16074
@@ -1051,7 +1051,7 @@ king prawns:
   is: crustacean
   family: crustaceans
   traits: [liberator, spoilsQuickly]
-  rows: { frida: 1548 }
+  rows: { cofid: 16-389, frida: 1548 }
   risks:
     sulfites: Often dipped in sulfites to stop the shell from blackening.
 
@@ -1077,7 +1077,7 @@ langoustine:
   is: crustacean
   family: crustaceans
   traits: [liberator, spoilsQuickly]
-  rows: { frida: 655 }
+  rows: { cofid: 16-425, frida: 655 }
   risks:
     sulfites: Often dipped in sulfites to stop the shell from blackening.
 
@@ -1114,7 +1114,7 @@ crab:
   is: crustacean
   family: crustaceans
   traits: [liberator, spoilsQuickly]
-  rows: { frida: 783, oxalate: alaskan-king-crab-2008 = 3 oz }
+  rows: { cofid: 16-441, frida: 783, oxalate: alaskan-king-crab-2008 = 3 oz }
   risks:
     sulfites: Frozen or packed crab often has sulfites added to keep its colour. Live crab is not treated.
   tips:
@@ -1130,7 +1130,7 @@ canned crab:
   is: crustacean
   family: crustaceans
   traits: [liberator, canned, spoilsQuickly]
-  rows: { frida: 784 }
+  rows: { cofid: 16-452, frida: 784 }
   risks:
     sulfites: Sulfites are often added to keep the meat white.
 
@@ -1152,6 +1152,7 @@ dried shrimp:
   is: crustacean
   family: crustaceans
   traits: [liberator, cured]
+  rows: { cofid: 16-249 }
   estimates:
     histamine: 3 Shrimp dried in the warm and stored for months can build up a great deal of histamine and other amines.
   risks:
@@ -1273,7 +1274,7 @@ octopus:
   is: mollusc
   family: squid and octopus
   traits: [liberator, spoilsQuickly]
-  rows: { frida: 495 }
+  rows: { cofid: 16-259, frida: 495 }
 
 cuttlefish:
   id: 16112
@@ -1424,10 +1425,10 @@ gravlax:
 surimi:
   id: 16125
   also: [crab sticks, seafood sticks, imitation crab, kanikama]
-  portion: 60 g, 4 sticks
+  portion: 75 g, 5 sticks
   roles: shellfish
-  made: { pollock: 42, water: 40, potato starch: 5, wheat starch: 5, sugar: 3, rapeseed oil: 3, salt: 2 }
-  often: { egg white: 3, crab: 1, cornflour: 2, paprika: 0.05, sorbitol: 1 }
+  made: { pollock: 42, water: 42, wheat starch: 8, sugar: 3, rapeseed oil: 3, salt: 2 }
+  often: { potato starch: 4, egg white: 3, crab: 1, cornflour: 2, paprika: 0.05, sorbitol: 1 }
   rows: { bls: T890100 }
   risks:
     soy: Many brands add soya protein or soya oil.

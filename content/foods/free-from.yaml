@@ -141,6 +141,8 @@ pea milk:
   portion: 250 g, 1 glass
   roles: milk
   made: { water: 94, pea protein: 3, sunflower oil: 2, sugar: 1, salt: 0.1 }
+  overrule:
+    galactans: 1 A glass holds far less pea protein than a scoop of the powder, and so fewer galactans.
   tips:
     peanuts: Peas are legumes, and some people with a peanut allergy react to pea protein.
 
@@ -529,7 +531,7 @@ soya burger:
   roles: [burger patty, plant protein]
   made: { water: 58, textured soya protein: 22, onion: 8, rapeseed oil: 8, yeast extract: 1.5, salt: 1 }
   often: { wheat gluten: 4, cornflour: 2, egg white: 1.5, garlic powder: 0.3, tomato paste: 1 }
-  rows: { nickel: veggie-burger, oxalate: burger-plant-based-2023 = 1 x 174287/1 }
+  rows: { bls: H926100, nickel: veggie-burger, oxalate: burger-plant-based-2023 = 1 x 174287/1 }
 
 bean burger:
   id: 12047
@@ -603,6 +605,8 @@ vegan meatballs:
   made: { water: 57, soya protein: 18, rapeseed oil: 10, onion: 8, salt: 1.2, black pepper: 0.2 }
   often: { breadcrumbs: 6, yeast extract: 1, garlic: 0.6, tomato paste: 1.5, cornflour: 2 }
   rows: { frida: 1787 }
+  estimates:
+    galactans: 2 Meat substitutes are often made from less refined soya protein, which keeps a good deal of the galactans in the beans.
 
 vegan chicken:
   id: 12054
@@ -613,6 +617,8 @@ vegan chicken:
   made: { water: 69, soya protein: 25, sunflower oil: 4, salt: 1.2 }
   often: { wheat gluten: 4, yeast extract: 0.8, onion powder: 0.5, potato starch: 1.5, cornflour: 1 }
   rows: { frida: 1788 }
+  estimates:
+    galactans: 2 Meat substitutes are often made from less refined soya protein, which keeps a good deal of the galactans in the beans.
   tips:
     fodmap fructans: Onion and garlic powder are usual in the seasoning. Plain firm tofu has neither.
 
@@ -635,6 +641,8 @@ vegan bacon:
   roles: bacon
   made: { water: 62, soya protein: 16, wheat gluten: 11, rapeseed oil: 7, salt: 2 }
   often: { yeast extract: 1, smoked paprika: 0.5, onion powder: 0.5, cornflour: 2 }
+  estimates:
+    galactans: 2 Meat substitutes are often made from less refined soya protein, which keeps a good deal of the galactans in the beans.
 
 vegan deli slices:
   id: 12057

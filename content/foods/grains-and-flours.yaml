@@ -109,7 +109,7 @@ rice bran:
   family: rice grains
   rows: { bls: C457000, oxalate: rice-bran-2008 = 1 x 169713/1 }
   estimates:
-    nickel: 1 Rice keeps most of its nickel in the bran.
+    nickel: 2 Rice keeps most of its nickel in the bran, and low-nickel diet sheets count brans as high.
 
 oats:
   id: 6011
@@ -124,7 +124,7 @@ oats:
     gluten wheat: Ordinary oats often pick up wheat, barley or rye in the field and the mill.
   tips:
     gluten wheat: Buy oats labelled gluten-free, which are kept apart from other grains and tested.
-    fodmap: A usual bowl stays under the limit, but a large one can pass it.
+    fodmap: A usual bowl of rolled oats stays under the limit, but a large one can pass it. Quick oats test higher, so have half as much.
     nickel: The nickel is in the grain itself, so rinsing does little. Rice flakes make a porridge with less.
 
 gluten-free oats:
@@ -704,6 +704,7 @@ sago:
   roles: thickener
   is: plant
   family: pure cooking starches
+  rows: { cofid: 11-023 }
 
 rice starch:
   id: 6062
@@ -781,7 +782,7 @@ soya flour:
   is: soy
   family: pulse flours
   traits: [otherAmines]
-  rows: { bls: H764400, frida: 154, oxalate: soy-flour-2008 = 1 x 174273/1 }
+  rows: { cofid: 11-898, bls: H764400, frida: 154, oxalate: soy-flour-2008 = 1 x 174273/1 }
   ignore:
     bls fructose: The figure is borrowed from another food and is far above that of whole soya beans.
   tips:
@@ -879,6 +880,7 @@ garri:
   roles: starchy mash
   is: plant
   traits: [fermented]
+  rows: { cofid: 11-899 }
   estimates:
     fructose: 0 Fermenting and pressing leave little fructose in the cassava.
     sorbitol: 0 Cassava does not store sorbitol.
@@ -896,6 +898,7 @@ self-raising flour:
   wiki: Flour
   roles: baking flour
   made: { wheat flour: 98, bicarbonate of soda: 1.5 }
+  rows: { cofid: 11-888 }
 
 malted wheat flour:
   id: 6078

@@ -625,6 +625,7 @@ beef burger patty:
   roles: burger patty
   made: { beef mince: 99, salt: 0.8, black pepper: 0.2 }
   often: { onion: 8, breadcrumbs: 5, egg: 3 }
+  rows: { cofid: 19-492 }
   risks:
     sulfites: In Britain and Ireland, fresh burgers are often preserved with sulfites.
     soy: Cheaper and frozen ones are often bulked out with soya protein.
@@ -639,6 +640,7 @@ meatballs:
   roles: mince
   made: { beef mince: 48, pork mince: 32, onion: 12, breadcrumbs: 8, egg: 6, salt: 1, black pepper: 0.2 }
   often: { milk: 6, garlic: 1, Parmesan: 3 }
+  rows: { bls: Y036122 }
   risks:
     sulfites: Chilled raw meatballs are often preserved with sulfites in Britain.
     soy: Cheaper and frozen ones are often bulked out with soya protein.
@@ -674,6 +676,7 @@ duck confit:
   made: { duck: 120, salt: 1.5 }
   often: { garlic: 1, thyme: 0.2 }
   traits: [cured]
+  rows: { ciqual: 8110 }
 
 leftover chicken:
   id: 14064

@@ -43,6 +43,7 @@ lasagne sheets:
   roles: pasta
   made: { pasta: 100 }
   often: { egg: 10 }
+  rows: { bls: E401032 }
 
 spelt pasta:
   id: 8005
@@ -82,6 +83,7 @@ filled pasta:
   roles: [pasta, pasta dish]
   made: { egg pasta: 70, ricotta: 20, Parmesan: 3, breadcrumbs: 4, salt: 0.6 }
   often: { pork mince: 8, beef mince: 8, spinach: 8, onion: 2, garlic: 0.3, potato flakes: 1, nutmeg: 0.05 }
+  rows: { ciqual: 25216 }
   tips:
     treeNuts celery crustaceans fish: Fillings vary widely, so read the label or ask.
 
@@ -112,6 +114,7 @@ lentil pasta:
   wiki: Pasta
   roles: pasta
   made: { lentil flour: 45, water: 55 }
+  rows: { ciqual: 9876 }
   tips:
     fodmap galactans: It has no gluten but plenty of galactans. Rice or maize pasta is gentler.
 
@@ -147,6 +150,7 @@ rice pasta:
   wiki: Pasta
   roles: pasta
   made: { brown rice flour: 38, water: 62 }
+  rows: { usda: 172026 }
   overrule:
     oxalate: 2 Boiling draws out some oxalate, leaving about as much as in a portion of brown rice.
 

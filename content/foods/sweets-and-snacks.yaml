@@ -84,6 +84,7 @@ fruit and nut chocolate:
   roles: chocolate
   made: { milk chocolate: 74, raisins: 17, almonds: 9 }
   often: { hazelnuts: 8 }
+  rows: { bls: S539700 }
 
 sugar-free chocolate:
   id: 23008
@@ -179,6 +180,7 @@ malted milk balls:
   portion: 37 g, 1 small bag
   roles: chocolate
   made: { milk chocolate: 73, glucose syrup: 12, barley malt extract: 6, skimmed milk powder: 6, palm oil: 2, wheat flour: 1, soya lecithin: 0.2 }
+  rows: { cofid: 17-651 }
 
 sugar-coated chocolate:
   id: 23017
@@ -204,6 +206,7 @@ chocolate raisins:
   roles: chocolate
   made: { milk chocolate: 58, raisins: 42 }
   often: { glucose syrup: 1 }
+  rows: { bls: S694000 }
 
 chocolate peanuts:
   id: 23020
@@ -212,6 +215,7 @@ chocolate peanuts:
   roles: chocolate
   made: { milk chocolate: 58, peanuts: 42 }
   often: { glucose syrup: 1 }
+  rows: { ciqual: 31042 }
 
 chocolate mints:
   id: 23021
@@ -254,6 +258,7 @@ fudge:
   roles: sweets
   made: { sugar: 58, condensed milk: 24, butter: 10, glucose syrup: 10 }
   often: { vanilla extract: 0.3, soya lecithin: 0.3 }
+  rows: { cofid: 17-683 }
   risks:
     treeNuts peanuts: Often made beside tree nuts and peanuts, and many packs warn that it may contain them.
 
@@ -372,6 +377,7 @@ fruit chews:
   roles: sweets
   made: { sugar: 46, glucose syrup: 44, palm oil: 7, citric acid: 1.2 }
   often: { gelatine: 1, food colouring: 0.1, apple juice: 1.9, soya lecithin: 0.3, cornflour: 1 }
+  rows: { cofid: 17-647 }
   estimates:
     salicylate: 1 Fruit flavourings can bring salicylates.
   risks:
@@ -401,19 +407,19 @@ candyfloss:
 liquorice:
   id: 23037
   also: [licorice, black liquorice, salty liquorice, salmiak]
-  portion: 30 g, 4 pieces
+  portion: 50 g, 1 handful
   wiki: Liquorice (confectionery)
   roles: sweets
   made: { sugar: 30, wheat flour: 27, glucose syrup: 20, black treacle: 10, water: 10, liquorice root: 3 }
   often: { gelatine: 3, cornflour: 5, aniseed: 0.1 }
-  rows: { bls: S410000, frida: [971, 1114] }
+  rows: { bls: S410000, frida: [971, 1114, 1065] }
   tips:
     gluten wheat: Soft liquorice is mostly sugar and wheat flour. Some hard pastilles use gum arabic instead.
 
 liquorice allsorts:
   id: 23038
   also: [licorice allsorts]
-  portion: 35 g, 5 sweets
+  portion: 50 g, 1 handful
   roles: sweets
   made: { sugar: 52, black treacle: 14, wheat flour: 13, glucose syrup: 10, desiccated coconut: 5, gelatine: 1.5, liquorice root: 1, cocoa powder: 0.7, food colouring: 0.1 }
   often: { cornflour: 3 }
@@ -422,7 +428,7 @@ liquorice allsorts:
 red liquorice:
   id: 23039
   also: [strawberry laces, red licorice, Twizzlers]
-  portion: 30 g, 3 twists
+  portion: 50 g, 5 twists
   wiki: Liquorice (confectionery)
   roles: sweets
   made: { glucose syrup: 40, wheat flour: 28, sugar: 26, palm oil: 2, citric acid: 1, food colouring: 0.1 }
@@ -449,6 +455,7 @@ nougat:
   roles: sweets
   made: { sugar: 35, almonds: 27, glucose syrup: 20, honey: 13, egg white: 4 }
   often: { pistachios: 4, peanuts: 10, potato starch: 1, milk powder: 3, gelatine: 0.5, wheat starch: 1 }
+  rows: { cofid: 17-814 }
   tips:
     gluten: The wafer on the outside can be wheat or potato starch.
 
@@ -481,6 +488,7 @@ Turkish delight:
   roles: sweets
   made: { sugar: 65, water: 21, cornflour: 13, rose water: 1, citric acid: 0.2 }
   often: { pistachios: 6, food colouring: 0.05, gelatine: 1 }
+  rows: { cofid: 17-593 }
   tips:
     treeNuts: Plain and nut pieces often share a box and the same dusting sugar.
 
@@ -555,6 +563,7 @@ mint sweets:
   roles: mints and gum
   made: { sugar: 92, glucose syrup: 7, peppermint extract: 0.6 }
   often: { gelatine: 0.6, cornflour: 1 }
+  rows: { cofid: 17-117 }
   estimates:
     salicylate: 3 Patient lists put mint sweets in the highest group for salicylate.
   tips:
@@ -579,7 +588,7 @@ chewing gum:
   portion: 3 g, 2 pieces
   roles: mints and gum
   is: synthetic
-  rows: { fodmap: sugarless-chewing-gum }
+  rows: { ciqual: 31054, fodmap: sugarless-chewing-gum }
   estimates:
     salicylate: 3 Patient lists put chewing gum of every flavour in the highest group for salicylate.
     fructans galactans: 0 Gum base and its sweeteners hold no fructans or galactans.
@@ -600,7 +609,7 @@ bubble gum:
   portion: 6 g, 1 piece
   roles: mints and gum
   is: synthetic
-  rows: { frida: 894 }
+  rows: { ciqual: 31007, frida: 894 }
   estimates:
     salicylate: 3 Patient lists put chewing gum of every flavour in the highest group for salicylate.
     fructans galactans: 0 Gum base and its sweeteners hold no fructans or galactans.
@@ -706,6 +715,7 @@ stacking crisps:
   wiki: Pringles
   roles: crisps
   made: { potato flakes: 45, sunflower oil: 31, rice flour: 8, wheat starch: 7, maize flour: 6, maltodextrin: 2, salt: 1.3 }
+  rows: { cofid: 17-642 }
   risks:
     dairy: Plain ones have no milk, but most other flavours do.
   tips:
@@ -720,6 +730,7 @@ potato rings:
   roles: crisps
   made: { potato flakes: 40, potato starch: 26, sunflower oil: 24, rice flour: 5, maize flour: 3, salt: 1.8 }
   often: { barley flour: 1, wheat flour: 2 }
+  rows: { cofid: 17-643 }
 
 vegetable crisps:
   id: 23065
@@ -821,6 +832,7 @@ prawn crackers:
   roles: crisps
   made: { tapioca starch: 58, vegetable oil: 28, prawns: 12, sugar: 2, salt: 2 }
   often: { wheat flour: 4, MSG: 0.4, egg: 1, white fish: 3 }
+  rows: { cofid: 11-1023 }
   tips:
     crustaceans: They hold real prawn, and restaurants often fry other food in the same oil.
 
@@ -832,6 +844,7 @@ poppadom:
   roles: crisps
   made: { lentil flour: 72, vegetable oil: 24, salt: 3 }
   often: { rice flour: 5, cumin: 0.4, asafoetida: 0.1 }
+  rows: { cofid: 11-998 }
   tips:
     gluten: They are made from urad flour, but may be seasoned with hing that holds wheat, or share a fryer.
 
@@ -852,6 +865,7 @@ pitta chips:
   roles: crisps
   made: { wheat flour: 82, sunflower oil: 16, salt: 1.8, yeast: 1 }
   often: { barley malt extract: 0.5, garlic powder: 0.3 }
+  rows: { usda: 173147 }
   risks:
     sesame: Seeded kinds hold sesame, and plain ones often carry a warning for it.
 
@@ -891,7 +905,7 @@ butter popcorn:
   roles: [savoury snack, crisps]
   made: { popcorn: 84, palm oil: 9, butter: 6, salt: 1 }
   often: { soya lecithin: 0.3, annatto: 0.05 }
-  rows: { nickel: popcorn-microwave-butter-flavored }
+  rows: { usda: 173141, nickel: popcorn-microwave-butter-flavored }
 
 toffee popcorn:
   id: 23082
@@ -901,6 +915,7 @@ toffee popcorn:
   roles: [savoury snack, crisps]
   made: { sugar: 45, popcorn: 26, glucose syrup: 22, butter: 7 }
   often: { soya lecithin: 0.4, peanuts: 8 }
+  rows: { cofid: 17-691 }
 
 pretzel sticks:
   id: 23083
@@ -921,6 +936,7 @@ Bombay mix:
   roles: savoury snack
   made: { gram flour: 42, vegetable oil: 25, peanuts: 17, lentil flour: 12, salt: 1.6, chilli powder: 0.8, cumin: 0.5, turmeric: 0.3 }
   often: { cashews: 4, wheat flour: 4, mustard seeds: 0.2, maize flour: 4, sesame seeds: 0.5 }
+  rows: { cofid: 17-764 }
   tips:
     galactans: The noodles are chickpea flour, so picking out the lentils does not help much.
 
@@ -932,6 +948,7 @@ sev:
   roles: savoury snack
   made: { gram flour: 65, vegetable oil: 32, salt: 1.8, chilli powder: 0.6, turmeric: 0.3 }
   often: { asafoetida: 0.1, peanut oil: 20 }
+  rows: { cofid: 17-836 }
 
 pork scratchings:
   id: 23086
@@ -941,6 +958,7 @@ pork scratchings:
   roles: savoury snack
   made: { pork belly: 150, salt: 2.5 }
   often: { rusk: 2, yeast extract: 0.5, MSG: 0.5, dextrose: 0.5 }
+  rows: { frida: 1103 }
   risks:
     soy: A little soya protein is often added.
   tips:
@@ -953,6 +971,7 @@ wasabi peas:
   roles: savoury snack
   made: { marrowfat peas: 130, wheat flour: 14, cornflour: 10, sugar: 8, palm oil: 8, salt: 1.5 }
   often: { mustard powder: 0.5, soy sauce: 1, food colouring: 0.05 }
+  rows: { usda: 173157 }
 
 roasted corn:
   id: 23088
@@ -977,6 +996,7 @@ dry-roasted peanuts:
   roles: savoury snack
   made: { peanuts: 96, salt: 1.5 }
   often: { yeast extract: 0.5, onion powder: 0.3, garlic powder: 0.2, paprika: 0.2, celery seed: 0.1, cornflour: 1, wheat starch: 0.5 }
+  rows: { cofid: 14-878 }
   risks:
     treeNuts: Usually packed beside tree nuts, and most packs carry a warning for them.
   tips:
@@ -1009,6 +1029,7 @@ trail mix:
   roles: [snack nut, snack bar]
   made: { raisins: 38, peanuts: 30, almonds: 12, cashews: 10, sunflower seeds: 10 }
   often: { milk chocolate: 12, dried apricot: 6 }
+  rows: { bls: H810000 }
   tips:
     fodmap: Mix your own from peanuts, walnuts and pumpkin seeds, without raisins or cashews.
 
@@ -1078,6 +1099,7 @@ fruit-filled cereal bar:
   roles: snack bar
   made: { wheat flour: 24, sugar: 18, glucose-fructose syrup: 18, oats: 14, apple sauce: 12, vegetable oil: 8, glycerine: 4 }
   often: { whey powder: 1.5, soya lecithin: 0.4, strawberry: 4 }
+  rows: { usda: 168862 }
 
 crispy rice bar:
   id: 23101
