@@ -134,7 +134,8 @@ table olives:
 nightshade berries:
   fructose: 0 Nightshade fruits hold about as much glucose as fructose.
   sorbitol mannitol: 0 Nightshade fruits do not store sorbitol or mannitol.
-  fructans galactans: 0 Fresh nightshade fruits hold few fructans or galactans.
+  fructans: 1 It has had little testing for fructans, and FODMAP advice warns of its relatives the tamarillo and goji berry.
+  galactans: 0 Fresh nightshade fruits hold few galactans.
   histamine: 1 It is a close relative of the tomato, which histamine advice lists warn of.
   salicylate: 2 Most nightshade fruits hold a good deal of salicylate.
   oxalate: 1 Seedy nightshade fruits hold a moderate amount of oxalate.

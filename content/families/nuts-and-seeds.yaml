@@ -35,8 +35,8 @@ peanut kernels:
 small oil seeds:
   fructose: 0 Oily seeds hold only traces of free fructose.
   sorbitol mannitol: 0 Oily seeds hold next to no sugar alcohols.
-  fructans: 0 A spoonful or two of seeds brings few fructans.
-  galactans: 0 A spoonful or two of seeds brings few galactans.
+  fructans: 0 A small portion of seeds brings few fructans.
+  galactans: 0 A small portion of seeds brings few galactans.
   histamine: 0 Plain dried seeds hold next to no histamine.
   salicylate: 1 Patient lists put most seeds in the moderate group for salicylate.
   oxalate: 1 A portion of seeds brings some oxalate.

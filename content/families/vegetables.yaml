@@ -5,7 +5,7 @@ onion family:
   fructans: 3 The bulbs of the onion family store their energy as fructans.
   galactans: 0 The onion family stores fructans, and little in the way of galactans.
   histamine: 0 Onions and their relatives hold next to no histamine when fresh.
-  salicylate: 0 Patient lists put onion, leek, shallot and garlic in the low group for salicylate.
+  salicylate: 0 Patient lists put leek, spring onion and garlic in the low group for salicylate.
   oxalate: 0 Onions and their relatives hold little oxalate.
   nickel: 0 Onions and their relatives bring little nickel in a usual portion.
 onion family leaves:
@@ -15,7 +15,7 @@ onion family leaves:
   fructans: 0 The onion family keeps most of its fructans in the bulb, and few in the green leaves.
   galactans: 0 The green tops of the onion family hold no more than small amounts of galactans.
   histamine: 0 The green tops of the onion family hold next to no histamine when fresh.
-  salicylate: 0 Patient lists put leek, onion and their relatives in the low group for salicylate.
+  salicylate: 0 Patient lists put leek, spring onion and chives in the low group for salicylate.
   oxalate: 0 The green tops of the onion family hold little oxalate.
   nickel: 0 The green tops of the onion family bring little nickel in a usual portion.
 headed cabbages:

@@ -156,7 +156,7 @@ cider:
   is: [plant, yeast, sulfites]
   family: ciders and perries
   traits: [fermented, alcohol]
-  rows: { ciqual: 5006, cofid: 17-222 }
+  rows: { bls: P353100, ciqual: 5006, cofid: 17-222 }
   estimates:
     fructose: 1 Dry cider keeps little fructose, but many brands are sweetened again with apple juice.
   tips:
@@ -931,6 +931,7 @@ Irish coffee:
   portion: 200 g, 1 glass
   roles: cocktail
   made: { coffee: 60, whisky: 20, double cream: 16, brown sugar: 4 }
+  rows: { cofid: 17-594 }
 hot toddy:
   id: 25092
   also: [hot whisky]
@@ -960,6 +961,7 @@ eggnog:
   roles: cocktail
   made: { milk: 55, cream: 20, egg: 14, sugar: 11, nutmeg: 0.1 }
   often: { rum: 12, high-fructose corn syrup: 6 }
+  rows: { bls: P8A3000 }
 Caesar cocktail:
   id: 25096
   also: [Bloody Caesar]

@@ -202,6 +202,7 @@ oolong tea:
   is: plant
   family: tea leaf infusions
   traits: [daoInhibitor]
+  rows: { usda: 174120 }
   estimates:
     fructans: 2 Oolong gives off more fructans than green or black tea, even when brewed weak.
   tips:
@@ -339,6 +340,7 @@ hibiscus tea:
   roles: herbal tea
   is: plant
   family: mild herbal infusions
+  rows: { usda: 171946 }
   estimates:
     oxalate: 1 Hibiscus holds oxalate, and a strong brew draws some out.
 rosehip tea:
@@ -436,7 +438,7 @@ buckwheat tea:
 orange juice:
   id: 24040
   also: [OJ, fresh orange juice, blood orange juice]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   roles: juice
   is: plant
   family: citrus juices
@@ -447,7 +449,7 @@ orange juice:
 grapefruit juice:
   id: 24041
   also: [pink grapefruit juice]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   roles: juice
   is: plant
   family: citrus juices
@@ -458,17 +460,19 @@ grapefruit juice:
 mandarin juice:
   id: 24042
   also: [clementine juice, tangerine juice]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   wiki: Mandarin orange
   roles: juice
   is: plant
   family: citrus juices
   traits: [liberator]
   rows: { bls: F606600 }
+  overrule:
+    fructose: 2 Figures for mandarin and clementine juice range from no excess fructose to a lot, and a glass holds several fruits.
 apple juice:
   id: 24043
   also: [cloudy apple juice, pressed apple juice, sparkling apple juice]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   roles: juice
   is: plant
   family: orchard fruit juices
@@ -479,19 +483,19 @@ apple juice:
     fructose: It is the base of many mixed juices and smoothies, whatever fruit is on the front.
 pear juice:
   id: 24044
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   wiki: Pear
   roles: juice
   is: plant
   family: orchard fruit juices
   rows: { bls: F130600 }
   estimates:
-    salicylate: 0 Patient lists put pear juice in the low salicylate group.
+    salicylate: 1 Peeled pear is low in salicylate, but bought juice is pressed with the skins, which hold some.
   tips:
     salicylate: Juice made at home from peeled pears is lowest, as bought juice is pressed with the skins.
 prune juice:
   id: 24045
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   roles: juice
   is: plant
   family: orchard fruit juices
@@ -504,7 +508,7 @@ prune juice:
 cherry juice:
   id: 24046
   also: [sour cherry juice, tart cherry juice]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   roles: juice
   is: plant
   family: orchard fruit juices
@@ -512,7 +516,7 @@ cherry juice:
 apricot juice:
   id: 24047
   also: [apricot nectar]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   wiki: Apricot
   roles: juice
   is: plant
@@ -525,7 +529,7 @@ apricot juice:
 peach nectar:
   id: 24048
   also: [peach juice]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   wiki: Peach
   roles: juice
   is: plant
@@ -539,7 +543,7 @@ peach nectar:
 grape juice:
   id: 24049
   also: [red grape juice, purple grape juice, Concord grape juice]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   roles: juice
   is: plant
   family: berry and grape juices
@@ -551,7 +555,7 @@ grape juice:
 white grape juice:
   id: 24050
   also: [sparkling grape juice]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   wiki: Grape juice
   roles: [juice, wine]
   is: plant
@@ -566,7 +570,7 @@ white grape juice:
 cranberry juice:
   id: 24051
   also: [cranberry juice drink, cranberry juice cocktail]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   roles: juice
   is: plant
   family: berry and grape juices
@@ -581,7 +585,7 @@ cranberry juice:
 blackcurrant juice:
   id: 24052
   also: [blackcurrant nectar]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   wiki: Blackcurrant
   roles: juice
   is: plant
@@ -590,7 +594,7 @@ blackcurrant juice:
 blueberry juice:
   id: 24053
   also: [bilberry juice]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   wiki: Blueberry
   roles: juice
   is: plant
@@ -606,7 +610,7 @@ elderberry juice:
   rows: { bls: F406600 }
 pomegranate juice:
   id: 24055
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   roles: juice
   is: plant
   family: tropical fruit juices
@@ -617,7 +621,7 @@ pomegranate juice:
     histamine: 0 Fresh pomegranate is not known as a source of histamine.
 pineapple juice:
   id: 24056
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   roles: juice
   is: plant
   family: tropical fruit juices
@@ -631,7 +635,7 @@ pineapple juice:
 mango juice:
   id: 24057
   also: [mango nectar]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   wiki: Mango
   roles: juice
   is: plant
@@ -646,7 +650,7 @@ mango juice:
 passion fruit juice:
   id: 24058
   also: [passion fruit nectar, maracuja juice]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   wiki: Passiflora edulis
   roles: juice
   is: plant
@@ -657,7 +661,7 @@ passion fruit juice:
 mixed fruit juice:
   id: 24059
   also: [fruit juice, multivitamin juice, tropical juice]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   wiki: Juice
   roles: juice
   is: plant
@@ -673,7 +677,7 @@ coconut water:
   roles: [juice, water]
   is: plant
   family: tropical fruit juices
-  rows: { ciqual: 18011, usda: 174831, nickel: beverage-coconut-water }
+  rows: { bls: H151000, ciqual: 18011, usda: 174831, nickel: beverage-coconut-water }
   estimates:
     sorbitol: 3 A full glass of coconut water is high in sorbitol.
     mannitol: 1 Coconut water holds a little mannitol beside its sorbitol.
@@ -687,7 +691,7 @@ coconut water:
     fodmap: A few mouthfuls are much easier than a whole carton.
 tomato juice:
   id: 24061
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   roles: juice
   is: nightshade
   family: pressed vegetable juices
@@ -699,7 +703,7 @@ tomato juice:
     celery: Seasoned tomato juice often includes celery salt.
 carrot juice:
   id: 24062
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   roles: juice
   is: plant
   family: pressed vegetable juices
@@ -709,7 +713,7 @@ carrot juice:
 beetroot juice:
   id: 24063
   also: [beet juice]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   wiki: Beetroot
   roles: juice
   is: plant
@@ -721,7 +725,7 @@ beetroot juice:
     oxalate: 3 Beetroot is rich in soluble oxalate, which passes into its juice.
 celery juice:
   id: 24064
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   wiki: Celery
   roles: juice
   is: celery
@@ -734,7 +738,7 @@ celery juice:
 vegetable juice:
   id: 24065
   also: [V8, vegetable juice cocktail]
-  portion: 200 g, 1 glass
+  portion: 250 g, 1 glass
   roles: juice
   is: [nightshade, celery]
   family: pressed vegetable juices
@@ -929,6 +933,7 @@ no added sugar squash:
   roles: soft drink
   is: plant
   family: flavoured soft drinks
+  rows: { cofid: 17-846 }
   estimates:
     fructose: 1 It often has an apple juice base, which leaves a little spare fructose after diluting.
   risks:
@@ -1138,6 +1143,7 @@ coffee with milk:
   wiki: White coffee
   roles: coffee
   made: { coffee: 87, milk: 13 }
+  rows: { bls: N410200 }
   tips:
     lactose: One splash is small, but several mugs in a row add up.
 mocha:
@@ -1164,6 +1170,7 @@ tea with milk:
   wiki: Milk tea
   roles: tea
   made: { black tea: 87, milk: 13 }
+  rows: { bls: N630200 }
   tips:
     lactose: One splash is small, but several mugs in a row add up.
 chai:
@@ -1265,6 +1272,7 @@ chocolate milkshake:
   roles: smoothie
   made: { milk: 74, cream: 11, sugar: 10, skimmed milk powder: 3, cocoa powder: 2 }
   often: { glucose syrup: 3, egg yolk: 1, soya lecithin: 0.05 }
+  rows: { bls: M2H7300 }
 strawberry milkshake:
   id: 24112
   also: [strawberry shake]
@@ -1389,6 +1397,7 @@ decaf tea:
   like: black tea
   also: [decaffeinated tea]
   wiki: Decaffeination
+  rows: { bls: N670100 }
   estimates:
     fructans: 1 As with other black teas, a strong mug reaches a moderate amount of fructans.
     salicylate: 1 Decaffeinated tea is listed as much lower in salicylate than ordinary tea.

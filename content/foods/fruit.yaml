@@ -263,6 +263,7 @@ glacé cherry:
   roles: [cake topping, dried fruit]
   is: plant
   family: stone fruit
+  rows: { bls: S472200 }
   estimates:
     sorbitol: 1 Candying draws out much of a cherry's sorbitol, but some can remain.
     fructose: 1 The syrup is often glucose-fructose syrup, which can leave excess fructose.
@@ -291,7 +292,7 @@ maraschino cherry:
 dried apple:
   id: 1027
   also: [apple rings]
-  portion: 30 g, 5 rings
+  portion: 40 g, 6 rings
   wiki: Dried fruit
   roles: dried fruit
   is: plant
@@ -314,7 +315,7 @@ dried pear:
 dried apricot:
   id: 1029
   also: [Turkish apricot, ready-to-eat apricot]
-  portion: 30 g, 4 apricots
+  portion: 40 g, 5 apricots
   roles: dried fruit
   is: [plant, sulfites]
   family: dried orchard fruit
@@ -324,7 +325,7 @@ dried apricot:
 unsulfured dried apricot:
   id: 1030
   also: [unsulphured dried apricot, organic dried apricot, Hunza apricot]
-  portion: 30 g, 4 apricots
+  portion: 40 g, 5 apricots
   wiki: Dried apricot
   roles: dried fruit
   is: plant
@@ -335,7 +336,7 @@ unsulfured dried apricot:
 dried peach:
   id: 1031
   also: [dried nectarine]
-  portion: 30 g, 2 halves
+  portion: 40 g, 3 halves
   wiki: Dried fruit
   roles: dried fruit
   is: plant
@@ -358,7 +359,7 @@ prune:
 dried cherry:
   id: 1033
   also: [dried sour cherry, dried tart cherry]
-  portion: 30 g, 3 tablespoons
+  portion: 40 g, 4 tablespoons
   roles: dried fruit
   is: plant
   family: dried orchard fruit
@@ -638,6 +639,7 @@ raspberry:
   estimates:
     fructans: 1 Raspberries hold some fructans, which count beyond a small handful.
     oxalate: 1 Surveys of oxalate in raspberries disagree widely, so keep to a small portion.
+    fructose: 1 Food tables disagree, and most find a little more fructose than glucose in raspberries.
   tips:
     oxalate: Older lists put raspberries very high. Newer measurements are much lower.
     fructans: A small handful suits most people.
@@ -693,7 +695,7 @@ bilberry:
   roles: berry
   is: plant
   family: blueberries and their relatives
-  rows: { salicylate: berries-other-than-raspberries }
+  rows: { usda: 167640, salicylate: berries-other-than-raspberries }
   estimates:
     fructose: 1 Wild blueberries tend to hold a little more fructose than glucose.
     oxalate: 1 Measurements of oxalate in blueberries and bilberries vary widely.
@@ -714,6 +716,8 @@ lingonberry:
   is: plant
   family: blueberries and their relatives
   rows: { bls: F401100, frida: 769 }
+  estimates:
+    fructans: 1 It has had little testing, and its close relative the cranberry holds fructans.
 blackcurrant:
   id: 1064
   portion: 60 g, half a cup
@@ -775,6 +779,8 @@ Galia melon:
   is: plant
   family: sweet melons
   rows: { frida: 1694 }
+  overrule:
+    fructose: 1 Food tables find a little excess fructose, but FODMAP testing finds none in the closely related cantaloupe and honeydew.
 watermelon:
   id: 1071
   portion: 280 g, 1 wedge
@@ -787,7 +793,7 @@ watermelon:
 banana:
   id: 1072
   also: [firm banana, just-ripe banana, unripe banana, Cavendish banana]
-  portion: 100 g, 1 small banana
+  portion: 120 g, 1 medium banana
   roles: [hand fruit, tropical fruit]
   is: plant
   family: bananas and plantains
@@ -799,7 +805,7 @@ banana:
 ripe banana:
   id: 1073
   also: [overripe banana, spotted banana, brown banana]
-  portion: 100 g, 1 small banana
+  portion: 120 g, 1 medium banana
   wiki: Banana
   roles: [hand fruit, tropical fruit]
   is: plant
@@ -937,7 +943,7 @@ soursop:
 raisins:
   id: 1086
   also: [dark raisins, kishmish]
-  portion: 30 g, 3 tablespoons
+  portion: 40 g, 4 tablespoons
   wiki: Raisin
   roles: dried fruit
   is: plant
@@ -948,7 +954,7 @@ raisins:
     sulfites: Dark raisins are usually dried without sulfites, while golden ones are treated. Check the label.
 sultanas:
   id: 1087
-  portion: 30 g, 3 tablespoons
+  portion: 40 g, 4 tablespoons
   wiki: Sultana (grape)
   roles: dried fruit
   is: plant
@@ -959,7 +965,7 @@ sultanas:
 golden raisins:
   id: 1088
   also: [golden sultanas]
-  portion: 30 g, 3 tablespoons
+  portion: 40 g, 4 tablespoons
   wiki: Raisin
   roles: dried fruit
   is: [plant, sulfites]
@@ -970,7 +976,7 @@ golden raisins:
 currants:
   id: 1089
   also: [dried currants, Zante currants, Corinth raisins]
-  portion: 30 g, 3 tablespoons
+  portion: 40 g, 4 tablespoons
   wiki: Zante currant
   roles: dried fruit
   is: plant
@@ -979,11 +985,12 @@ currants:
 mixed dried fruit:
   id: 1090
   also: [dried fruit, dried vine fruit]
-  portion: 30 g, 3 tablespoons
+  portion: 40 g, 4 tablespoons
   wiki: Dried fruit
   roles: dried fruit
   made: { sultanas: 50, raisins: 25, currants: 15, mixed peel: 10 }
   often: { glacé cherry: 4, dried apricot: 8 }
+  rows: { cofid: 14-087 }
 date:
   id: 1091
   also: [dried date, Deglet Noor date, khajoor, date paste]
@@ -997,6 +1004,7 @@ date:
     bls fructose: The Danish and American tables both find more glucose than fructose in dates.
   estimates:
     fructans: 1 Dates hold fructans, which count beyond a few small ones.
+    sorbitol: 1 FODMAP testing finds sorbitol in dates, which counts beyond a few small ones.
   tips:
     fructans: Dates are the base of many snack bars with no added sugar, and one bar can hold several.
 Medjool date:
@@ -1026,7 +1034,7 @@ dried fig:
 dried cranberry:
   id: 1094
   also: [Craisins]
-  portion: 30 g, 3 tablespoons
+  portion: 40 g, 4 tablespoons
   roles: dried fruit
   is: plant
   family: dried soft and tropical fruit
@@ -1034,13 +1042,13 @@ dried cranberry:
   ignore:
     bls fructose: The American and French tables both find more glucose than fructose in sugared cranberries.
   estimates:
-    fructans: 1 Dried cranberries hold fructans, which count beyond a tablespoon or two.
+    fructans: 2 Dried cranberries test low in fructans at a tablespoon, but a handful is well past the limit.
     nickel: 0 They are mostly added sugar, and cranberries take up little nickel.
   tips:
     fructose: Choose ones sweetened with sugar. Those sweetened with apple juice hold much more fructose and sorbitol.
 dried blueberry:
   id: 1095
-  portion: 30 g, 3 tablespoons
+  portion: 40 g, 4 tablespoons
   wiki: Blueberry
   roles: dried fruit
   is: plant
@@ -1051,7 +1059,7 @@ dried blueberry:
 dried mango:
   id: 1096
   also: [aam papad]
-  portion: 30 g, 4 strips
+  portion: 40 g, 5 strips
   roles: dried fruit
   is: plant
   family: dried soft and tropical fruit
@@ -1063,7 +1071,7 @@ dried mango:
 dried pineapple:
   id: 1097
   also: [candied pineapple, glacé pineapple]
-  portion: 30 g, 1 ring
+  portion: 40 g, 4 tablespoons
   wiki: Dried fruit
   roles: dried fruit
   is: plant
@@ -1075,7 +1083,7 @@ dried pineapple:
 dried papaya:
   id: 1098
   also: [candied papaya, dried pawpaw]
-  portion: 30 g, 3 tablespoons
+  portion: 40 g, 4 tablespoons
   wiki: Dried fruit
   roles: dried fruit
   is: plant
@@ -1194,6 +1202,8 @@ physalis:
   roles: [berry, tropical fruit]
   is: nightshade
   family: nightshade berries
+  estimates:
+    fructans: 0 A small helping is reported to test low in fructans and other FODMAPs.
   tips:
     nightshades: It often garnishes restaurant desserts, so ask for it to be left off.
 tamarillo:
@@ -1206,6 +1216,7 @@ tamarillo:
   rows: { cofid: 14-264, fodmap: tamarillo }
   estimates:
     salicylate: 1 Patient lists put tamarillo between low and moderate for salicylate.
+    fructans: 2 It has no published figure for fructans, but FODMAP diet advice lists it with the fruit to avoid.
 lulo:
   id: 1109
   also: [naranjilla]
@@ -1214,6 +1225,7 @@ lulo:
   roles: tropical fruit
   is: nightshade
   family: nightshade berries
+  rows: { usda: 167790 }
 pepino melon:
   id: 1110
   also: [pepino dulce, melon pear]
@@ -1306,7 +1318,7 @@ pineapple:
 canned pineapple:
   id: 1117
   also: [pineapple rings, pineapple chunks, crushed pineapple]
-  portion: 90 g, half a cup, drained
+  portion: 125 g, 3 rings, drained
   wiki: Pineapple
   roles: [canned fruit, tropical fruit]
   is: plant
@@ -1396,6 +1408,8 @@ fresh date:
   estimates:
     fructans: 1 Dates hold fructans, which count beyond a few small ones.
     oxalate: 2 Dates hold a good deal of oxalate.
+    sorbitol: 1 FODMAP testing finds sorbitol in dried dates, and fresh ones are likely to hold some.
+    nickel: 1 Dried dates hold a moderate amount of nickel, and low-nickel diet sheets limit dates.
 persimmon:
   id: 1124
   also: [kaki, Sharon fruit, Fuyu persimmon, Hachiya persimmon]
@@ -1449,6 +1463,7 @@ feijoa:
     salicylate: 2 It is a relative of the guava, which is rich in salicylate.
     oxalate: 3 Feijoa is among the fruits richest in oxalate.
     sorbitol: 0 Like the related guava, it is not known for sorbitol.
+    fructose: 2 Feijoa holds more fructose than glucose, and FODMAP lists rate a couple of fruits as high.
 wax apple:
   id: 1128
   also: [rose apple, Java apple, water apple, jambu, Otaheite apple]
@@ -1676,6 +1691,7 @@ mixed berries:
   roles: berry
   made: { strawberry: 25, raspberry: 25, blackberry: 25, blueberry: 25 }
   often: { blackcurrant: 15, redcurrant: 15 }
+  rows: { frida: 1831 }
   tips:
     sorbitol: The sorbitol comes from the blackberries, so pick them out or mix your own.
 fruit salad:
@@ -1723,7 +1739,7 @@ rosehip:
   rows: { bls: F402100, frida: 27 }
   estimates:
     sorbitol: 1 Many fruits of the rose family hold sorbitol, and rosehips have had little testing.
-    fructans: 0 Most fruits of the rose family hold few fructans, and a portion is small.
+    fructans: 1 Rosehips have had little testing, and several fruits of the rose family hold fructans.
     salicylate: 2 Patient lists put even rosehip tea and syrup in the moderate salicylate group, and the pulp is stronger.
     oxalate: 1 Seedy fruits of the rose family hold some oxalate.
 sea buckthorn:
@@ -1736,7 +1752,7 @@ sea buckthorn:
   family: fruit flesh
   rows: { bls: F405100 }
   estimates:
-    sorbitol fructans: 0 These sour berries hold little sugar of any kind, so a few spoonfuls bring little sorbitol or fructans.
+    sorbitol fructans: 1 Its sugars and sugar alcohols vary widely with where it grows, and its sorbitol and fructans have had little testing.
     salicylate: 3 Tart berries are among the fruits richest in salicylate.
     oxalate: 1 Berries eaten with their skins and seeds hold some oxalate.
 freeze-dried raspberry:

@@ -99,7 +99,7 @@ fresh coriander:
   roles: soft herb
   is: plant
   family: carrot-family herbs
-  rows: { oxalate: coriander-leaves-raw-2014 }
+  rows: { cofid: 13-888, oxalate: coriander-leaves-raw-2014 }
   estimates:
     salicylate: 1 Patient lists put coriander leaves in the medium group for salicylate.
   tips:
@@ -111,7 +111,7 @@ dill:
   roles: soft herb
   is: plant
   family: carrot-family herbs
-  rows: { frida: 22 }
+  rows: { cofid: 13-824, frida: 22 }
   estimates:
     salicylate: 3 Patient lists put dill among the highest in salicylate.
 dried dill:
@@ -121,6 +121,7 @@ dried dill:
   roles: soft herb
   is: plant
   family: carrot-family herbs
+  rows: { cofid: 13-825 }
   estimates:
     salicylate: 3 Patient lists put dill among the highest in salicylate.
     oxalate: 1 Dill holds oxalate, and drying concentrates it.
@@ -379,6 +380,7 @@ cloves:
   rows: { usda: 171321 }
   estimates:
     histamine: 1 Some advice lists for histamine name cloves, though the evidence is weak.
+    oxalate: 2 Cloves are among the spices richest in oxalate, so even a pinch of the ground spice counts.
 allspice:
   id: 18041
   also: [Jamaica pepper, pimento berries, ground allspice]
@@ -393,6 +395,8 @@ cardamom:
   roles: warm spice
   is: plant
   family: bark and fruit spices
+  estimates:
+    oxalate: 2 Green cardamom is among the spices richest in oxalate, nearly all of it in the form that the gut absorbs.
 star anise:
   id: 18043
   also: [badian]
@@ -403,6 +407,7 @@ star anise:
   family: pinch spices
   estimates:
     histamine: 1 Some advice lists for histamine name anise, though the evidence is weak.
+    oxalate: 1 Spices from dried fruit tend to be rich in oxalate, but the portion is small.
 nutmeg:
   id: 18044
   also: [ground nutmeg, jaiphal]
@@ -707,7 +712,7 @@ garlic powder:
   roles: garlic flavour
   is: plant
   family: pinch spices
-  rows: { usda: 171325, oxalate: garlic-powder-2008 = 1 x 171325/1 }
+  rows: { bls: G490500, usda: 171325, oxalate: garlic-powder-2008 = 1 x 171325/1 }
   estimates:
     fructans: 3 Garlic is very rich in fructans, and drying concentrates them.
     salicylate: 0 Patient lists put garlic in the low group for salicylate.
@@ -723,7 +728,7 @@ onion powder:
   rows: { usda: 171327, fructans: onion-powder-dried }
   estimates:
     fructans: 3 A spoonful stands for a good piece of onion, and FODMAP advice is to avoid its fructans even in small amounts.
-    salicylate: 1 Onion is fairly low in salicylate, but drying concentrates it.
+    salicylate: 1 Lists disagree on how much salicylate onion holds, and drying concentrates it.
   tips:
     fructans: Try chives, spring onion tops or a pinch of asafoetida instead.
 asafoetida:

@@ -290,6 +290,7 @@ laverbread:
   roles: seaweed
   is: alga
   family: red and green seaweeds
+  rows: { cofid: 15-190 }
   risks:
     crustaceans molluscs: Wild laver often carries traces of small shellfish.
   tips:

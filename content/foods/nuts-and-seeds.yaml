@@ -177,7 +177,7 @@ chestnuts:
   roles: snack nut
   is: tree nut
   family: oily tree nuts
-  rows: { bls: H230162, frida: 116 }
+  rows: { ciqual: 15021, bls: H230162, frida: 116 }
   estimates:
     histamine: 0 Histamine advice lists count sweet chestnuts as well tolerated.
   tips:
@@ -263,7 +263,7 @@ tiger nuts:
 sunflower seeds:
   id: 5020
   also: [sunflower kernels, sunflower hearts]
-  portion: 18 g, 2 tablespoons
+  portion: 28 g, 3 tablespoons
   wiki: Sunflower seed
   roles: [seed topping, snack nut]
   is: plant
@@ -290,7 +290,7 @@ sunflower seed butter:
 pumpkin seeds:
   id: 5022
   also: [pepitas, pumpkin kernels, squash seeds]
-  portion: 20 g, 2 tablespoons
+  portion: 28 g, 3 tablespoons
   wiki: Pumpkin seed
   roles: [seed topping, snack nut]
   is: plant
@@ -470,10 +470,12 @@ coconut milk:
   is: plant
   family: coconut flesh
   rows: { bls: H154000, fodmap: coconut-milk }
+  estimates:
+    sorbitol: 1 Canned coconut milk tests low in sorbitol at a few spoonfuls, and moderate at about half a cup.
   risks:
     sulfites: Some widely sold cans add metabisulfite to keep the milk white.
   tips:
-    sorbitol fodmap: A bowl of coconut curry or soup can hold enough to pass the limit. Check the can for added inulin.
+    sorbitol fodmap: Use a few spoonfuls for each person, and make up the rest with water. Check the can for added inulin.
     sulfites: Look for a can that lists only coconut and water.
 
 coconut cream:
@@ -507,14 +509,14 @@ mixed nuts:
   roles: snack nut
   made: { peanuts: 30, almonds: 20, cashews: 20, hazelnuts: 10, walnuts: 10, Brazil nuts: 10 }
   often: { pecans: 8 }
-  rows: { oxalate: mixed-nuts-with-peanuts-oil-roasted-unsalted-2023 = 1 oz }
+  rows: { cofid: 14-880, oxalate: mixed-nuts-with-peanuts-oil-roasted-unsalted-2023 = 1 oz }
   tips:
     galactans fodmap: Most of the galactans come from the cashews, pistachios and almonds, so pick around them.
 
 mixed seeds:
   id: 5039
   also: [seeds, seed mix, omega seed mix]
-  portion: 20 g, 2 tablespoons
+  portion: 28 g, 3 tablespoons
   wiki: List of edible seeds
   roles: seed topping
   made: { sunflower seeds: 40, pumpkin seeds: 30, linseed: 20, sesame seeds: 10 }

@@ -276,7 +276,7 @@ canned butter beans:
   is: plant
   family: canned dried beans
   traits: [canned]
-  rows: { fodmap: butter-beans-canned }
+  rows: { cofid: 13-559, fodmap: butter-beans-canned }
   estimates:
     oxalate: 1 Butter beans hold much less oxalate than haricot beans and their relatives.
   risks:
@@ -321,7 +321,7 @@ canned pinto beans:
   is: plant
   family: canned dried beans
   traits: [canned]
-  rows: { nickel: beans-pinto-canned-drained-solids }
+  rows: { usda: 174286, nickel: beans-pinto-canned-drained-solids }
 
 black-eyed beans:
   id: 4027
@@ -444,6 +444,7 @@ smoked tofu:
   is: soy
   family: soya curds
   traits: [smoked, otherAmines]
+  rows: { ciqual: 20912 }
   risks:
     gluten wheat: Often seasoned with soy sauce, which is brewed with wheat.
 
@@ -564,6 +565,7 @@ fried tofu:
   wiki: Tofu
   roles: plant protein
   made: { tofu: 130, vegetable oil: 12 }
+  rows: { cofid: 13-571 }
   tips:
     gluten crustaceans fish: Restaurants often fry it in the same oil as battered food and seafood, so ask.
 

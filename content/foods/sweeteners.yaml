@@ -317,7 +317,7 @@ date syrup:
   is: plant
   family: boiled fruit syrups
   estimates:
-    sorbitol: 0 Dates hold only a little sorbitol, so a spoonful of syrup stays low.
+    sorbitol: 1 FODMAP testing finds sorbitol in dates, and it dissolves into the syrup.
     fructans: 2 The fructans in dates dissolve into the syrup.
     fructose: 1 Glucose balances most of its fructose, but a spoonful brings a good deal.
     oxalate: 1 Dates are rich in oxalate, and some passes into the syrup.
@@ -356,6 +356,7 @@ grape molasses:
     bls sorbitol: It is scaled up from a borrowed figure for grape juice, and is far above what grapes and raisins measure.
   estimates:
     sorbitol: 1 Grapes hold only a little sorbitol, but boiling the juice down concentrates it.
+    fructans: 1 Dried grapes test high in fructans, and boiling the juice down is likely to concentrate them too.
   risks:
     sulfites: Grape must is often preserved with sulfites.
 fructose:
@@ -723,6 +724,8 @@ quince paste:
   wiki: Quince cheese
   roles: [jam, relish]
   made: { quince: 70, sugar: 55, lemon juice: 1 }
+  estimates:
+    sorbitol: 1 Quince stores sorbitol as apples and pears do, and boiling it down removes none.
 guava paste:
   id: 20068
   also: [goiabada, guava cheese, guava jam]
@@ -731,6 +734,8 @@ guava paste:
   roles: jam
   made: { guava: 60, sugar: 58, citric acid: 0.3 }
   often: { corn syrup: 10 }
+  estimates:
+    fructose: 1 Guava holds more fructose than glucose, and boiling it down to a paste concentrates it.
 apple butter:
   id: 20069
   portion: 17 g, 1 tablespoon

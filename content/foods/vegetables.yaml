@@ -6,8 +6,11 @@ onion:
   is: plant
   family: onion family
   rows: { bls: G480100, frida: 716, fodmap: [onion-brown, onion-white, onion-yellow], fructans: [onion-brown, onion-white], nickel: onion-mature-raw, oxalate: onions-raw-2023 = 1 x 170000/6 }
+  estimates:
+    salicylate: 1 Older lists put onion between low and medium for salicylate, and later elimination diet advice puts it much higher.
   tips:
     fructans: Fructans dissolve in water but not in oil, so picking onion out of a soup does not help, while onion-infused oil is fine.
+    salicylate: Leek and chives give an onion flavour with less salicylate.
 red onion:
   id: 2002
   also: [purple onion, Spanish onion]
@@ -16,6 +19,8 @@ red onion:
   is: plant
   family: onion family
   rows: { ciqual: 20238, fodmap: onion-spanish, fructans: onion-spanish }
+  estimates:
+    salicylate: 1 Older lists put onion between low and medium for salicylate, and later elimination diet advice puts it much higher.
   tips:
     fructans: It tastes milder than brown onion but is just as rich in fructans. Spring onion greens give a salad the same bite.
 sweet onion:
@@ -26,6 +31,8 @@ sweet onion:
   is: plant
   family: onion family
   rows: { usda: 170008 }
+  estimates:
+    salicylate: 1 Older lists put onion between low and medium for salicylate, and later elimination diet advice puts it much higher.
 pearl onion:
   id: 2004
   also: [baby onion, button onion, silverskin onion, cipollini]
@@ -34,6 +41,8 @@ pearl onion:
   is: plant
   family: onion family
   rows: { bls: G484100, frida: 1837 }
+  estimates:
+    salicylate: 1 Older lists put onion between low and medium for salicylate, and later elimination diet advice puts it much higher.
 shallot:
   id: 2005
   also: [eschalot, French shallot, banana shallot, echalion, Asian shallot]
@@ -42,6 +51,8 @@ shallot:
   is: plant
   family: onion family
   rows: { bls: G485100, fodmap: shallot, fructans: shallot }
+  estimates:
+    salicylate: 1 The shallot on low-salicylate lists is the spring onion. This bulb is closer to onion, which is listed higher.
   tips:
     fructans: In parts of Australia "shallot" means spring onion, whose green tops are low in fructans. This is the small brown bulb.
 garlic:
@@ -401,6 +412,8 @@ watercress:
   is: plant
   family: peppery brassica leaves
   rows: { salicylate: watercress }
+  estimates:
+    oxalate: 1 One old survey found a lot of oxalate in watercress, though related leaves measure low.
 cress:
   id: 2041
   also: [garden cress, salad cress, land cress]
@@ -493,6 +506,8 @@ chicory:
   is: plant
   family: leaf chicories
   rows: { bls: G101100, frida: 544, fodmap: [witlof, chicory-leaves], salicylate: chicory }
+  estimates:
+    oxalate: 1 One old survey found a lot of oxalate in chicory, though the related endive measures low.
   tips:
     fructans: The leaves are low in fructans. Chicory root, chicory fibre and chicory coffee are very high.
 endive:
@@ -511,6 +526,8 @@ radicchio:
   is: plant
   family: leaf chicories
   rows: { bls: G106100 }
+  estimates:
+    oxalate: 1 It is a red chicory, and one old survey found a lot of oxalate in chicory, though endive measures low.
 dandelion greens:
   id: 2053
   also: [dandelion leaves]
@@ -780,7 +797,7 @@ parsley root:
 celery:
   id: 2082
   also: [celery stalk, celery stick, celery rib, celery heart, Chinese celery]
-  portion: 40 g, 1 medium stalk
+  portion: 60 g, 1 large stalk
   roles: salad vegetable
   is: celery
   family: carrot family vegetables
@@ -894,7 +911,7 @@ Jerusalem artichoke:
   roles: root vegetable
   is: plant
   family: inulin roots
-  rows: { frida: 950, fodmap: artichoke-jerusalem, fructans: artichoke-jerusalem }
+  rows: { bls: K430100, frida: 950, fodmap: artichoke-jerusalem, fructans: artichoke-jerusalem }
   tips:
     fructans: Even a few slices are high in fructans. New potatoes or water chestnuts give a similar bite.
 salsify:
@@ -1126,11 +1143,14 @@ tomato:
   is: nightshade
   family: tomato fruits
   traits: [liberator]
-  rows: { bls: G561100, frida: 52, fodmap: tomato-common, amines: [tomato-1985, tomato-1989], nickel: tomato-raw, oxalate: tomatoes-ripe-red-2023 = 2 x 170457/7, salicylate: tomatoes }
+  rows: { ciqual: 20385, bls: G561100, frida: 52, fodmap: tomato-common, amines: [tomato-1985, tomato-1989], nickel: tomato-raw, oxalate: tomatoes-ripe-red-2023 = 2 x 170457/7, salicylate: tomatoes }
+  ignore:
+    bls fructose: Later FODMAP testing finds more excess fructose in tomatoes, in line with the French table.
+    frida fructose: Later FODMAP testing finds more excess fructose in tomatoes, in line with the French table.
   tips:
     histamine: Roasted red pepper or cooked carrot and beetroot can be blended into a red sauce without tomato.
     salicylate: Fresh, peeled tomato holds much less salicylate than paste, passata or ketchup.
-    fructose: Later FODMAP testing has found excess fructose in larger helpings, so keep to one small tomato.
+    fructose: A few slices in a sandwich or salad suit most people.
 plum tomato:
   id: 2114
   also: [Roma tomato, San Marzano tomato]
@@ -1140,6 +1160,8 @@ plum tomato:
   family: tomato fruits
   traits: [liberator]
   rows: { ciqual: 20345, fodmap: tomato-roma, nickel: tomato-raw, oxalate: tomatoes-ripe-red-2023 = 2 x 170457/7, salicylate: tomatoes }
+  estimates:
+    fructose: 1 Later FODMAP testing puts a whole plum tomato at about the limit for excess fructose.
 cherry tomato:
   id: 2115
   also: [grape tomato, baby plum tomato]
@@ -1197,7 +1219,7 @@ tomato paste:
 sun-dried tomato:
   id: 2120
   also: [dried tomato, semi-dried tomato, sun-blushed tomato]
-  portion: 15 g, 7 pieces
+  portion: 25 g, 5 pieces
   roles: antipasto
   is: nightshade
   family: tomato fruits
@@ -1370,14 +1392,14 @@ cucumber:
 courgette:
   id: 2137
   also: [zucchini, baby marrow, courgetti, zoodles, calabacita]
-  portion: 65 g, half a cup, chopped
+  portion: 90 g, half a medium courgette
   wiki: Zucchini
   roles: [mediterranean vegetable, green vegetable, squash]
   is: plant
   family: summer squashes
   rows: { bls: G582100, frida: 56, fodmap: zucchini, fructans: zucchini, nickel: zucchini-fresh-frozen-boiled, oxalate: zucchini-2008 = 0.5 x 169292/1, salicylate: zucchini }
   tips:
-    fructans: A side portion sits just under the limit. A bowl of courgetti is well over it.
+    fructans: A third of a courgette stays just under the limit. A bowl of courgetti is well over it.
 courgette flower:
   id: 2138
   also: [zucchini flower, squash blossom, flor de calabaza]
@@ -1389,7 +1411,7 @@ courgette flower:
 yellow squash:
   id: 2139
   also: [summer squash, crookneck squash, straightneck squash]
-  portion: 65 g, half a cup, sliced
+  portion: 90 g, half a medium squash
   wiki: Summer squash
   roles: [squash, mediterranean vegetable]
   is: plant
@@ -1415,6 +1437,8 @@ marrow:
   estimates:
     fructans: 1 A marrow is a full-grown courgette, and a thick slice is likely to pass the limit for fructans.
     salicylate: 1 Patient lists put marrow in the medium group for salicylate.
+  overrule:
+    fructose: 1 One old figure shows a little excess fructose, but the courgette, which is the same fruit picked young, stays under the limit.
 pumpkin:
   id: 2142
   also: [squash, sugar pumpkin, winter squash, calabaza, kaddu, Queensland Blue pumpkin, Crown Prince squash]
@@ -1456,6 +1480,8 @@ acorn squash:
   is: plant
   family: winter squashes
   rows: { cofid: 13-353, nickel: squash-winter-fresh-frozen-boiled, oxalate: baked-unsalted-winter-squash-2023 = 0.5 x 170490/1 }
+  overrule:
+    fructose: 1 One old figure shows a little excess fructose, but the other winter squashes stay under the limit.
 red kuri squash:
   id: 2146
   also: [Hokkaido pumpkin, onion squash, potimarron]
@@ -2108,7 +2134,7 @@ mixed vegetables:
   wiki: Frozen vegetables
   roles: green vegetable
   made: { carrot: 35, peas: 25, sweetcorn: 20, green beans: 20 }
-  rows: { nickel: mixed-vegetables-frozen-boiled }
+  rows: { ciqual: 20101, nickel: mixed-vegetables-frozen-boiled }
   overrule:
     galactans: 2 Peas are rich in galactans, but they make up only about a quarter of the mix.
     fructans: 1 The fructans come from the peas, which make up only about a quarter of the mix.
