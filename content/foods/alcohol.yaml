@@ -850,6 +850,7 @@ piña colada:
   roles: cocktail
   made: { pineapple juice: 52, rum: 25, coconut cream: 17, sugar: 6 }
   often: { cream: 10 }
+  rows: { bls: P9A7000 }
 martini:
   id: 25080
   also: [dry martini, vodka martini]
@@ -978,3 +979,53 @@ summer cup:
   roles: cocktail
   made: { lemonade: 68, gin: 12, bitter aperitif: 10, strawberry: 4, orange: 3, cucumber: 2.5, mint: 0.5 }
   often: { sweet vermouth: 8 }
+kir royale:
+  id: 25098
+  also: [kir royal]
+  portion: 130 g, 1 flute
+  wiki: Kir (cocktail)
+  roles: cocktail
+  made: { sparkling wine: 90, crème de cassis: 10 }
+  rows: { bls: P9A8000 }
+tequila sunrise:
+  id: 25099
+  portion: 170 g, 1 glass
+  roles: cocktail
+  made: { orange juice: 64, tequila: 26, sugar syrup: 10 }
+  often: { glucose-fructose syrup: 5, food colouring: 0.02 }
+  rows: { bls: P9A6000 }
+sex on the beach:
+  id: 25100
+  portion: 180 g, 1 glass
+  wiki: Sex on the Beach
+  roles: cocktail
+  made: { orange juice: 32, cranberry juice: 32, vodka: 24, peach schnapps: 12 }
+  rows: { bls: P9A5110 }
+Hugo spritz:
+  id: 25101
+  also: [Hugo cocktail, elderflower spritz]
+  portion: 220 g, 1 glass
+  wiki: Hugo (cocktail)
+  roles: cocktail
+  made: { sparkling wine: 60, sparkling water: 26, elderflower cordial: 10, lime juice: 3, mint: 0.5 }
+  rows: { bls: P9A8100 }
+apple schnapps:
+  id: 25102
+  also: [Apfelkorn, apple liqueur]
+  portion: 40 g, 1 measure
+  wiki: Apfelkorn
+  roles: liqueur
+  made: { vodka: 47, apple juice: 40, sugar: 13 }
+  rows: { bls: P571000 }
+Federweisser:
+  id: 25103
+  like: sweet white wine
+  also: [Sturm, Sauser]
+  rows: { bls: P289000 }
+alcohol-free wheat beer:
+  id: 25104
+  like: alcohol-free beer
+  portion: 500 g, 1 tall glass
+  wiki: Low-alcohol beer
+  is: [wheat, barley, yeast]
+  rows: { bls: P151110 }

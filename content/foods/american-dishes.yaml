@@ -61,6 +61,8 @@ hot dog:
   made: { frankfurter: 52, hot dog bun: 39, ketchup: 6, mustard: 3 }
   often: { onion: 6 }
   rows: { bls: Y021512 }
+  overrule:
+    fructose: 1 Food tables find no excess fructose in a whole hot dog, though a sweetened bun can bring a little.
   tips:
     pork: Beef and chicken hot dogs can still have a pork casing.
 corn dog:
@@ -257,6 +259,7 @@ club sandwich:
   roles: sandwich
   made: { white bread: 36, sliced turkey: 26, tomato: 14, bacon: 10, mayonnaise: 8, lettuce: 6 }
   often: { mild Cheddar: 7, ham: 8 }
+  rows: { bls: X070160 }
 grilled cheese sandwich:
   id: 28030
   also: [grilled cheese, cheese toastie, cheese on toast]
@@ -341,6 +344,7 @@ devilled eggs:
   roles: [small bite, egg]
   made: { egg: 82, mayonnaise: 15, mustard: 2, vinegar: 0.7, paprika: 0.2 }
   often: { gherkin relish: 3 }
+  rows: { bls: Y740540 }
 eggs Benedict:
   id: 28040
   portion: 260 g, 2 halves

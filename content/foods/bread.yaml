@@ -717,7 +717,7 @@ breadstick:
   portion: 20 g, 4 sticks
   roles: [cracker, savoury snack]
   made: { wheat flour: 88, olive oil: 7, yeast: 1.8, salt: 2, barley malt extract: 1 }
-  rows: { cofid: 11-826 }
+  rows: { bls: X9A3050, cofid: 11-826 }
   risks:
     sesame: Breadsticks are often rolled in sesame.
 
@@ -859,3 +859,85 @@ oat bread:
     soy: Packaged loaves and rolls often hold a little soya flour.
   tips:
     gluten wheat: Despite the name, most oat bread is mainly wheat flour.
+
+onion bread:
+  id: 7080
+  also: [Zwiebelbrot]
+  portion: 65 g, 2 slices
+  wiki: Bread
+  roles: sliced bread
+  made: { wheat flour: 45, rye flour: 15, water: 32, onion: 10, yeast: 1.2, salt: 1.2 }
+  often: { vegetable oil: 2, barley malt: 0.5 }
+  rows: { bls: B255500 }
+  risks:
+    soy: Packaged loaves and rolls often hold a little soya flour.
+  tips:
+    fructans: The onion is baked through the dough, so it cannot be picked out.
+
+protein bread:
+  id: 7081
+  also: [low-carb bread, Eiweißbrot]
+  portion: 80 g, 2 slices
+  wiki: Bread
+  roles: sliced bread
+  made: { water: 46, wheat gluten: 16, linseed: 12, soya flour: 8, sunflower seeds: 6, soya protein: 4, wholemeal flour: 4, wheat bran: 2, yeast: 1.2, salt: 1.2 }
+  often: { sesame seeds: 3, lupin flour: 4, barley malt: 0.5 }
+  rows: { bls: B881100 }
+  tips:
+    gluten wheat: Much of its protein is added wheat gluten, so it holds more gluten than ordinary bread.
+
+buckwheat bread:
+  id: 7082
+  also: [gluten-free buckwheat bread]
+  portion: 70 g, 2 slices
+  wiki: Buckwheat
+  roles: sliced bread
+  made: { water: 44, buckwheat flour: 32, rice flour: 10, cornflour: 9, rapeseed oil: 2, psyllium husk: 1.5, yeast: 1.2, salt: 1.1 }
+  often: { sunflower seeds: 4 }
+  rows: { bls: B8A3000 }
+  risks:
+    gluten wheat: Unless it is sold as gluten-free, it is often mixed with wheat flour.
+  tips:
+    gluten wheat: Buckwheat is not a wheat, but only a loaf labelled gluten-free is sure to have none added.
+
+gluten-free crispbread:
+  id: 7083
+  portion: 20 g, 3 slices
+  wiki: Crispbread
+  roles: cracker
+  made: { rice flour: 55, maize flour: 42, sugar: 2, salt: 1 }
+  rows: { bls: B6A6000 }
+
+crackerbread:
+  id: 7084
+  also: [Cracottes, Cruskits]
+  portion: 20 g, 3 slices
+  wiki: Crispbread
+  roles: cracker
+  made: { wheat flour: 94, sugar: 2, vegetable oil: 2, salt: 1.3 }
+  often: { skimmed milk powder: 3 }
+  rows: { bls: B8B4000 }
+  estimates:
+    fructans: 1 It is nearly all wheat flour, so its fructans add up over a few slices.
+
+lángos:
+  id: 7085
+  also: [Hungarian fried bread]
+  portion: 150 g, 1 piece
+  roles: flatbread
+  made: { wheat flour: 55, water: 24, milk: 12, sunflower oil: 12, yeast: 1.5, salt: 1 }
+  often: { peeled potato: 15, garlic: 1, sour cream: 15, Edam: 12 }
+  rows: { bls: D7A6700 }
+  tips:
+    lactose fructans: It usually comes with garlic, sour cream and cheese, so ask for it plain.
+    nightshades: Some cooks work potato into the dough, so ask.
+
+Hefezopf:
+  id: 7086
+  also: [plaited sweet bread, Hefekranz]
+  portion: 60 g, 1 thick slice
+  wiki: Zopf
+  roles: sweet breakfast
+  made: { wheat flour: 50, milk: 23, sultanas: 9, butter: 8, sugar: 7, egg: 6, yeast: 1.8 }
+  often: { almonds: 2 }
+  rows: { bls: D4A6100 }

@@ -47,7 +47,7 @@ shortbread:
   roles: biscuit
   made: { wheat flour: 53, butter: 33, sugar: 17 }
   often: { cornflour: 6 }
-  rows: { cofid: 11-802 }
+  rows: { bls: D630400, cofid: 11-802 }
   estimates:
     fructans: 1 The wheat in one serving comes close to the fructan limit, and a second helping passes it.
   tips:
@@ -131,7 +131,7 @@ jam biscuit:
   roles: biscuit
   made: { wheat flour: 44, raspberry jam: 27, sugar: 15, palm oil: 15 }
   often: { butter: 12, egg: 4, ground almonds: 6, soya lecithin: 0.2 }
-  rows: { cofid: 11-804 }
+  rows: { bls: D735100, cofid: 11-804 }
   estimates:
     fructans: 1 The wheat in one serving comes close to the fructan limit, and a second helping passes it.
 
@@ -190,7 +190,7 @@ speculoos:
 
 Lebkuchen:
   id: 22018
-  also: [German gingerbread, pierniki, Pfeffernüsse]
+  also: [German gingerbread, pierniki]
   portion: 40 g, 1 large piece
   roles: biscuit
   made: { wheat flour: 28, sugar: 26, honey: 12, hazelnuts: 10, almonds: 8, mixed peel: 8, egg: 8, mixed spice: 1 }
@@ -395,7 +395,7 @@ cupcake:
 
 chocolate cake:
   id: 22037
-  also: [chocolate fudge cake, devil's food cake, mud cake, yule log]
+  also: [chocolate fudge cake, devil's food cake, mud cake]
   portion: 90 g, 1 slice
   roles: cake
   made: { sugar: 29, wheat flour: 18, butter: 16, egg: 14, milk: 11, dark chocolate: 9, cocoa powder: 4, baking powder: 0.7 }
@@ -661,7 +661,7 @@ jam doughnut:
   roles: [sweet pastry, cake]
   made: { doughnut: 82, raspberry jam: 18 }
   often: { apple sauce: 5 }
-  rows: { cofid: 11-849 }
+  rows: { bls: D7A6200, cofid: 11-849 }
 
 churros:
   id: 22066
@@ -686,7 +686,7 @@ cinnamon roll:
 
 hot cross bun:
   id: 22068
-  also: [teacake, currant bun, Chelsea bun]
+  also: [teacake, Chelsea bun]
   portion: 70 g, 1 bun
   roles: [sweet pastry, cake]
   made: { wheat flour: 46, milk: 22, mixed dried fruit: 20, sugar: 6, butter: 5, yeast: 1.5, mixed spice: 0.5 }
@@ -948,7 +948,7 @@ buckwheat pancake:
   roles: sweet breakfast
   made: { water: 62, buckwheat flour: 34, butter: 4, salt: 0.7 }
   often: { egg: 8, wheat flour: 10, milk: 20 }
-  rows: { ciqual: 23801 }
+  rows: { bls: X930512, ciqual: 23801 }
   tips:
     gluten wheat: Many recipes add wheat flour, and crêperies use one hotplate for both.
 
@@ -1022,7 +1022,7 @@ Christmas pudding:
   roles: hot pudding
   made: { mixed dried fruit: 42, wheat flour: 8, breadcrumbs: 8, brown sugar: 13, vegetable suet: 9, egg: 9, apple: 6, brandy: 3, mixed spice: 0.5 }
   often: { almonds: 3, stout: 5, butter: 3, suet: 9 }
-  rows: { cofid: 11-1022 }
+  rows: { bls: Y835463, cofid: 11-1022 }
   tips:
     meat beef: Many shop puddings use vegetable suet and are marked vegetarian.
 
@@ -1147,7 +1147,7 @@ chocolate mousse:
 
 fruit mousse:
   id: 22116
-  also: [strawberry mousse, fruit fool, bavarois]
+  also: [strawberry mousse, fruit fool]
   portion: 100 g, 1 pot
   wiki: Mousse
   roles: creamy dessert
@@ -1264,7 +1264,7 @@ strawberry ice cream:
   roles: frozen dessert
   made: { milk: 38, cream: 22, strawberry: 20, sugar: 16, skimmed milk powder: 4 }
   often: { egg yolk: 3, glucose-fructose syrup: 4 }
-  rows: { frida: 1924 }
+  rows: { bls: Y993440, frida: 1924 }
   risks:
     treeNuts peanuts: Nut and peanut flavours often share the machines, and many tubs carry a warning for them.
 
@@ -1672,3 +1672,737 @@ spotted dick:
   made: { wheat flour: 33, milk: 21, currants: 19, vegetable suet: 15, sugar: 11, baking powder: 1 }
   often: { suet: 15, egg: 7, lemon zest: 0.3 }
   rows: { cofid: 11-1122 }
+
+apple cake:
+  id: 22169
+  also: [Apfelkuchen, Dorset apple cake]
+  portion: 110 g, 1 slice
+  roles: cake
+  made: { apple: 40, wheat flour: 22, sugar: 15, butter: 14, egg: 14, baking powder: 0.8 }
+  often: { milk: 4, cinnamon: 0.3, almonds: 3, sultanas: 4 }
+  rows: { bls: D131200 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+  tips:
+    sorbitol fructose: Baking does not break down the sorbitol or fructose in apples.
+
+plum cake:
+  id: 22170
+  also: [Zwetschgenkuchen, Pflaumenkuchen]
+  portion: 120 g, 1 slice
+  wiki: Zwetschgenkuchen
+  roles: cake
+  made: { plum: 55, wheat flour: 22, sugar: 10, quark: 8, milk: 5, vegetable oil: 5, baking powder: 0.8 }
+  often: { egg: 4, butter: 5, yeast: 0.8, cinnamon: 0.2 }
+  rows: { bls: D1A3100 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+  tips:
+    sorbitol: Plum juice soaks into the base, so lifting off the fruit only partly helps.
+
+rhubarb cake:
+  id: 22171
+  also: [Rhabarberkuchen, rhubarb meringue cake]
+  portion: 120 g, 1 slice
+  wiki: Rhubarb
+  roles: cake
+  made: { rhubarb: 42, sugar: 20, wheat flour: 18, egg: 14, butter: 11, baking powder: 0.8 }
+  often: { milk: 4, ground almonds: 3 }
+  rows: { bls: D237100 }
+  estimates:
+    fructans: 1 A portion holds enough wheat flour to sit at about the limit for fructans.
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+  tips:
+    oxalate: Baking does not remove the oxalate in rhubarb.
+
+cherry crumble cake:
+  id: 22172
+  also: [Kirschstreusel]
+  portion: 110 g, 1 slice
+  wiki: Streuselkuchen
+  roles: cake
+  made: { sour cherry: 38, wheat flour: 30, butter: 17, sugar: 16, egg: 3 }
+  often: { cornflour: 1.5, ground almonds: 3 }
+  rows: { bls: D1A2100 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+crumb cake:
+  id: 22173
+  also: [Streuselkuchen, streusel cake]
+  portion: 85 g, 1 slice
+  wiki: Streuselkuchen
+  roles: cake
+  made: { wheat flour: 48, butter: 20, sugar: 18, milk: 15, egg: 3, yeast: 1.2 }
+  often: { cinnamon: 0.2 }
+  rows: { bls: D461500 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+bee sting cake:
+  id: 22174
+  also: [Bienenstich]
+  portion: 110 g, 1 slice
+  wiki: Bienenstich
+  roles: cake
+  made: { milk: 36, wheat flour: 22, sugar: 14, butter: 11, almonds: 9, egg: 4, cornflour: 2, honey: 2, yeast: 0.8 }
+  often: { cream: 12, gelatine: 0.3 }
+  rows: { bls: D461300 }
+  tips:
+    meat pork beef: Ask whether the cream filling is set with gelatine.
+
+Linzer torte:
+  id: 22175
+  also: [Linzertorte]
+  portion: 75 g, 1 slice
+  roles: sweet pastry
+  made: { wheat flour: 26, raspberry jam: 20, butter: 19, ground almonds: 17, sugar: 15, egg: 6, cinnamon: 0.4, cloves: 0.05 }
+  often: { hazelnuts: 15, redcurrant jelly: 15, kirsch: 1 }
+  rows: { bls: D300500 }
+  tips:
+    treeNuts: The nuts are ground into the pastry, so you may not see them.
+
+Donauwelle:
+  id: 22176
+  also: [Danube wave cake]
+  portion: 110 g, 1 slice
+  roles: cake
+  made: { sour cherry: 22, milk: 20, butter: 17, wheat flour: 14, sugar: 13, egg: 10, dark chocolate: 7, cornflour: 1.5, cocoa powder: 1, baking powder: 0.8 }
+  rows: { bls: D431400 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+Baumkuchen:
+  id: 22177
+  also: [tree cake, spit cake]
+  portion: 60 g, 1 slice
+  roles: cake
+  made: { egg: 34, butter: 22, sugar: 22, wheat flour: 13, cornflour: 10, vanilla extract: 0.3 }
+  often: { marzipan: 8, dark chocolate: 10, rum: 1.5, honey: 1 }
+  rows: { bls: D431500 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+  tips:
+    treeNuts: Many bakers beat marzipan into the batter, so ask.
+
+Frankfurter Kranz:
+  id: 22178
+  also: [Frankfurt crown cake]
+  portion: 100 g, 1 slice
+  roles: cake
+  made: { butter: 23, milk: 22, sugar: 18, egg: 14, wheat flour: 12, nut brittle: 7, cornflour: 5, baking powder: 0.8 }
+  often: { redcurrant jelly: 5, glacé cherry: 1.5, rum: 1 }
+  rows: { bls: D441300 }
+
+Gugelhupf:
+  id: 22179
+  also: [kugelhopf, kouglof]
+  portion: 70 g, 1 slice
+  roles: cake
+  made: { wheat flour: 42, milk: 18, butter: 14, raisins: 11, egg: 10, sugar: 9, yeast: 1.6 }
+  often: { almonds: 3, rum: 1 }
+  rows: { bls: D461400 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+almond cake:
+  id: 22180
+  also: [Mandelkuchen]
+  portion: 70 g, 1 slice
+  wiki: Almond
+  roles: cake
+  made: { egg: 22, sugar: 21, butter: 20, ground almonds: 20, wheat flour: 19, baking powder: 0.8 }
+  often: { milk: 5, almond extract: 0.2 }
+  rows: { bls: D431200 }
+  estimates:
+    fructans: 1 A portion holds enough wheat flour to sit at about the limit for fructans.
+  tips:
+    gluten wheat: Some almond cakes are flourless, but many hold wheat flour, so ask.
+
+hazelnut cake:
+  id: 22181
+  also: [Nusskuchen, nut cake]
+  portion: 70 g, 1 slice
+  wiki: Hazelnut
+  roles: cake
+  made: { hazelnuts: 21, egg: 20, sugar: 20, butter: 19, wheat flour: 19, milk: 5, baking powder: 0.8 }
+  often: { dark chocolate: 6, almonds: 5 }
+  rows: { bls: D430500 }
+  estimates:
+    fructans: 1 A portion holds enough wheat flour to sit at about the limit for fructans.
+
+coconut cake:
+  id: 22182
+  also: [coconut loaf]
+  portion: 75 g, 1 slice
+  roles: cake
+  made: { wheat flour: 25, sugar: 22, butter: 18, egg: 18, desiccated coconut: 12, milk: 9, baking powder: 0.8 }
+  rows: { bls: D4A8100 }
+  estimates:
+    fructans: 1 A portion holds enough wheat flour to sit at about the limit for fructans.
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+pumpkin bread:
+  id: 22183
+  also: [pumpkin cake, pumpkin loaf]
+  portion: 75 g, 1 slice
+  roles: cake
+  made: { pumpkin: 28, wheat flour: 27, sugar: 22, egg: 13, vegetable oil: 13, baking powder: 0.8, cinnamon: 0.4 }
+  often: { butter: 10, walnuts: 6, ground ginger: 0.2 }
+  rows: { bls: D4A8200 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+spice cake:
+  id: 22184
+  also: [Gewürzkuchen]
+  portion: 70 g, 1 slice
+  roles: cake
+  made: { wheat flour: 31, sugar: 23, egg: 17, butter: 16, milk: 14, mixed spice: 1, baking powder: 0.8 }
+  often: { cocoa powder: 2, hazelnuts: 6 }
+  rows: { bls: D433400 }
+  estimates:
+    fructans: 1 A portion holds enough wheat flour to sit at about the limit for fructans.
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+honey cake:
+  id: 22185
+  also: [Honigkuchen, pain d'épices, lekach]
+  portion: 50 g, 1 slice
+  wiki: Pain d'épices
+  roles: cake
+  made: { wheat flour: 40, honey: 32, sugar: 10, egg: 8, water: 7, butter: 5, mixed spice: 1, baking powder: 0.8 }
+  often: { rye flour: 20, milk: 8, almonds: 4, mixed peel: 3 }
+  rows: { bls: D401400 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+poppy seed cake:
+  id: 22186
+  also: [Mohnkuchen]
+  portion: 110 g, 1 slice
+  wiki: Poppy seed
+  roles: cake
+  made: { milk: 36, wheat flour: 20, poppy seeds: 16, sugar: 13, butter: 8, egg: 6, semolina: 3, yeast: 0.7 }
+  often: { raisins: 4, sour cream: 8 }
+  rows: { bls: D4A6300 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+poppy seed roll:
+  id: 22187
+  also: [makowiec, Mohnstollen, Mohnstriezel]
+  portion: 80 g, 1 slice
+  roles: sweet pastry
+  made: { wheat flour: 32, milk: 22, poppy seeds: 19, sugar: 12, butter: 10, egg: 5, raisins: 4, yeast: 1.2 }
+  often: { honey: 4, almonds: 3, mixed peel: 2 }
+  rows: { bls: D463500 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+Käsekuchen:
+  id: 22188
+  also: [German cheesecake, quark cheesecake, sernik]
+  portion: 130 g, 1 slice
+  wiki: Cheesecake
+  roles: creamy dessert
+  made: { quark: 48, sweet shortcrust pastry: 24, sugar: 11, egg: 11, cream: 7, cornflour: 2.5 }
+  often: { butter: 4, raisins: 4, lemon zest: 0.2 }
+  rows: { bls: D480200 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+  tips:
+    lactose: It bakes just as well with lactose-free quark.
+
+yule log:
+  id: 22189
+  also: [bûche de Noël, chocolate log]
+  portion: 80 g, 1 slice
+  roles: cake
+  made: { sugar: 24, egg: 22, butter: 19, milk: 16, wheat flour: 12, dark chocolate: 6, cocoa powder: 2.5 }
+  often: { cornflour: 3, instant coffee powder: 0.5, cream: 10, rum: 1 }
+  rows: { bls: D410300 }
+  estimates:
+    fructans: 1 A portion holds enough wheat flour to sit at about the limit for fructans.
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+  tips:
+    gluten wheat: Some roulade recipes use cocoa in place of flour, but shop ones rarely do.
+
+strawberry gateau:
+  id: 22190
+  also: [strawberry cream cake, Erdbeersahnetorte]
+  portion: 120 g, 1 slice
+  wiki: Strawberry cake
+  roles: cake
+  made: { strawberry: 32, cream: 32, sponge cake: 30, sugar: 6 }
+  often: { gelatine: 0.6 }
+  rows: { bls: D3A3000 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+  tips:
+    meat pork beef: Bakeries often firm the cream with gelatine, so ask.
+
+cherry strudel:
+  id: 22191
+  also: [Kirschstrudel]
+  portion: 130 g, 1 slice
+  wiki: Strudel
+  roles: sweet pastry
+  made: { sour cherry: 58, wheat flour: 17, sugar: 12, butter: 8, water: 7, breadcrumbs: 4 }
+  often: { egg: 3, almonds: 3, cinnamon: 0.2 }
+  rows: { bls: D540300 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+Topfenstrudel:
+  id: 22192
+  also: [quark strudel, cheese strudel]
+  portion: 130 g, 1 slice
+  wiki: Strudel
+  roles: sweet pastry
+  made: { quark: 45, wheat flour: 16, egg: 11, sugar: 10, sour cream: 8, butter: 7, water: 5, raisins: 4 }
+  often: { lemon zest: 0.2 }
+  rows: { bls: D540400 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+pain au chocolat:
+  id: 22193
+  also: [chocolate croissant, chocolatine]
+  portion: 70 g, 1 pastry
+  roles: [sweet pastry, sweet breakfast]
+  made: { wheat flour: 43, butter: 23, dark chocolate: 14, water: 12, milk: 9, sugar: 6, egg: 2, yeast: 1.6, salt: 0.8 }
+  rows: { bls: D7A7600 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+  tips:
+    egg: The shine comes from egg wash, even where the dough has none.
+
+almond croissant:
+  id: 22194
+  also: [marzipan croissant, croissant aux amandes]
+  portion: 95 g, 1 croissant
+  wiki: Croissant
+  roles: [sweet pastry, sweet breakfast]
+  made: { croissant: 68, marzipan: 22, almonds: 4, egg: 4, icing sugar: 2 }
+  often: { rum: 0.5 }
+  rows: { bls: D771800 }
+  tips:
+    galactans oxalate: The almond filling brings these, so a plain croissant has far less.
+
+cheese Danish:
+  id: 22195
+  also: [Quarkplunder, Topfengolatsche]
+  portion: 100 g, 1 pastry
+  wiki: Danish pastry
+  roles: sweet pastry
+  made: { wheat flour: 31, quark: 28, butter: 17, milk: 12, sugar: 11, egg: 6, yeast: 1.2 }
+  often: { cream cheese: 20, raisins: 3, cornflour: 1 }
+  rows: { bls: D7A7500 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+Franzbrötchen:
+  id: 22196
+  portion: 85 g, 1 pastry
+  roles: sweet pastry
+  made: { wheat flour: 44, milk: 22, butter: 19, sugar: 17, yeast: 1.7, cinnamon: 1 }
+  often: { egg: 3 }
+  rows: { bls: D7A7200 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+currant bun:
+  id: 22197
+  also: [raisin bun, Rosinenbrötchen]
+  portion: 65 g, 1 bun
+  roles: sweet breakfast
+  made: { wheat flour: 49, milk: 26, raisins: 14, butter: 7, sugar: 6, yeast: 1.8, salt: 0.6 }
+  often: { egg: 4, currants: 10 }
+  rows: { bls: D7A5500 }
+  risks:
+    soy: Packaged loaves and rolls often hold a little soya flour.
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+chocolate chip brioche:
+  id: 22198
+  also: [chocolate chip roll, Schokobrötchen]
+  portion: 50 g, 1 roll
+  wiki: Brioche
+  roles: sweet breakfast
+  made: { wheat flour: 48, milk: 22, dark chocolate: 12, butter: 8, sugar: 8, egg: 6, yeast: 1.8, salt: 0.6 }
+  rows: { bls: D7A5600 }
+
+custard doughnut:
+  id: 22199
+  also: [Boston cream doughnut]
+  portion: 85 g, 1 doughnut
+  wiki: Boston cream doughnut
+  roles: sweet pastry
+  made: { doughnut: 72, pastry cream: 28 }
+  often: { chocolate icing: 8 }
+  rows: { bls: D7A6500 }
+
+chocolate doughnut:
+  id: 22200
+  also: [chocolate donut]
+  portion: 65 g, 1 doughnut
+  wiki: Doughnut
+  roles: sweet pastry
+  made: { doughnut: 82, dark chocolate: 18 }
+  rows: { bls: D741000 }
+  estimates:
+    fructans: 1 A portion holds enough wheat flour to sit at about the limit for fructans.
+
+cruller:
+  id: 22201
+  also: [French cruller, Spritzkuchen]
+  portion: 55 g, 1 cruller
+  roles: sweet pastry
+  made: { choux pastry: 72, icing sugar: 16, vegetable oil: 12 }
+  rows: { bls: D721100 }
+  estimates:
+    fructans: 1 A portion holds enough wheat flour to sit at about the limit for fructans.
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+Buchteln:
+  id: 22202
+  also: [Rohrnudeln, buchty]
+  portion: 100 g, 2 buns
+  roles: hot pudding
+  made: { wheat flour: 48, milk: 25, butter: 13, sugar: 9, egg: 8, yeast: 1.7 }
+  often: { plum jam: 10 }
+  rows: { bls: D741400 }
+
+Dampfnudel:
+  id: 22203
+  portion: 110 g, 1 dumpling
+  roles: hot pudding
+  made: { wheat flour: 47, milk: 35, butter: 8, sugar: 7, egg: 5, yeast: 1.7 }
+  rows: { bls: Y813442 }
+
+Germknödel:
+  id: 22204
+  portion: 170 g, 1 dumpling
+  roles: hot pudding
+  made: { wheat flour: 39, milk: 22, plum jam: 15, butter: 9, sugar: 7, egg: 4, poppy seeds: 4, yeast: 1.4 }
+  often: { rum: 0.5 }
+  rows: { bls: X985162 }
+
+rum baba:
+  id: 22205
+  also: [baba au rhum, savarin]
+  portion: 110 g, 1 baba
+  roles: cake
+  made: { water: 24, wheat flour: 22, sugar: 20, egg: 13, butter: 9, milk: 7, rum: 6, yeast: 1 }
+  often: { apricot jam: 4, cream: 12, raisins: 3 }
+  rows: { bls: Y813262 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+  tips:
+    histamine mastocytosis: The rum is added after baking, so its alcohol does not cook off.
+
+plum dumplings:
+  id: 22206
+  also: [Zwetschgenknödel, knedle]
+  portion: 200 g, 3 dumplings
+  wiki: Knedle
+  roles: hot pudding
+  made: { peeled potato: 40, plum: 34, wheat flour: 12, sugar: 5, egg: 4, butter: 4, breadcrumbs: 3 }
+  often: { cinnamon: 0.2, semolina: 3 }
+  rows: { bls: X6A5020 }
+
+apricot dumplings:
+  id: 22207
+  also: [Marillenknödel]
+  portion: 200 g, 3 dumplings
+  wiki: Marillenknödel
+  roles: hot pudding
+  made: { apricot: 38, quark: 29, wheat flour: 13, butter: 6, egg: 6, breadcrumbs: 5, sugar: 4 }
+  often: { semolina: 5 }
+  rows: { bls: Y881743 }
+
+Topfenknödel:
+  id: 22208
+  also: [quark dumplings]
+  portion: 170 g, 3 dumplings
+  wiki: Knödel
+  roles: hot pudding
+  made: { quark: 58, egg: 13, semolina: 12, butter: 6, breadcrumbs: 6, sugar: 6 }
+  often: { cinnamon: 0.2 }
+  rows: { bls: Y760142 }
+
+quark pancakes:
+  id: 22209
+  also: [syrniki, Quarkplinsen]
+  portion: 150 g, 3 small pancakes
+  wiki: Syrniki
+  roles: sweet breakfast
+  made: { quark: 55, wheat flour: 18, egg: 15, sugar: 7, vegetable oil: 5 }
+  often: { milk: 12, raisins: 4, butter: 3 }
+  rows: { bls: Y818242 }
+  tips:
+    lactose: Use lactose-free quark, and skip the sour cream on the side.
+
+crêpes Suzette:
+  id: 22210
+  portion: 150 g, 2 crêpes
+  roles: hot pudding
+  made: { crêpe: 60, orange juice: 22, sugar: 9, butter: 7, orange liqueur: 5, orange zest: 0.4 }
+  often: { brandy: 2 }
+  rows: { bls: Y893162 }
+  estimates:
+    fructans: 1 A portion holds enough wheat flour to sit at about the limit for fructans.
+  tips:
+    histamine mastocytosis: Flaming burns off only part of the alcohol.
+
+apple pancake:
+  id: 22211
+  also: [Apfelpfannkuchen]
+  portion: 200 g, 1 large pancake
+  wiki: Pancake
+  roles: sweet breakfast
+  made: { milk: 33, apple: 30, wheat flour: 18, egg: 15, sugar: 5, butter: 4 }
+  often: { cinnamon: 0.2 }
+  rows: { bls: Y8A7000 }
+
+blueberry pancake:
+  id: 22212
+  portion: 150 g, 3 small pancakes
+  wiki: Pancake
+  roles: sweet breakfast
+  made: { milk: 35, wheat flour: 23, blueberry: 22, egg: 14, sugar: 5, butter: 4, baking powder: 0.8 }
+  often: { buttermilk: 20 }
+  rows: { bls: Y891142 }
+
+apple fritter:
+  id: 22213
+  also: [Apfelküchle, apple beignet]
+  portion: 110 g, 3 rings
+  wiki: Fritter
+  roles: hot pudding
+  made: { apple: 52, wheat flour: 17, milk: 16, egg: 8, vegetable oil: 8, sugar: 5 }
+  often: { cinnamon: 0.2, beer: 8 }
+  rows: { bls: D705300 }
+  estimates:
+    fructans: 1 A portion holds enough wheat flour to sit at about the limit for fructans.
+
+baked apple:
+  id: 22214
+  also: [Bratapfel]
+  portion: 180 g, 1 apple
+  roles: hot pudding
+  made: { apple: 88, raisins: 6, sugar: 5, butter: 3, cinnamon: 0.2 }
+  often: { almonds: 4, honey: 3 }
+  rows: { bls: Y845143 }
+
+rote Grütze:
+  id: 22215
+  also: [rødgrød, red berry pudding]
+  portion: 150 g, 1 small bowl
+  wiki: Rødgrød
+  roles: creamy dessert
+  made: { water: 25, redcurrant: 22, raspberry: 20, sour cherry: 18, sugar: 12, cornflour: 3 }
+  often: { strawberry: 12, blackberry: 8, red wine: 5 }
+  rows: { bls: Y855053 }
+  tips:
+    sorbitol: Most of the sorbitol comes from cherries, so leave them out at home.
+
+kissel:
+  id: 22216
+  also: [kisiel, kisielius]
+  portion: 200 g, 1 glass
+  roles: creamy dessert
+  made: { water: 52, cherry juice: 20, blackcurrant juice: 14, sugar: 10, potato starch: 4 }
+  often: { cornflour: 4, cranberry: 10 }
+  rows: { bls: Y855043 }
+
+Bavarian cream:
+  id: 22217
+  also: [bavarois, crème bavaroise]
+  portion: 110 g, 1 small glass
+  roles: creamy dessert
+  made: { milk: 40, cream: 38, sugar: 12, egg yolk: 9, gelatine: 1.2, vanilla extract: 0.3 }
+  rows: { bls: Y870163 }
+  tips:
+    meat pork beef: It is set with gelatine. At home, agar can take its place.
+
+blancmange:
+  id: 22218
+  portion: 125 g, 1 small bowl
+  roles: creamy dessert
+  made: { milk: 85, sugar: 8, cornflour: 7, vanilla extract: 0.2 }
+  often: { gelatine: 1, almonds: 1.5 }
+  rows: { bls: R481132 }
+  tips:
+    lactose dairy: Cornflour sets lactose-free milk and most plant drinks just as well.
+
+peach Melba:
+  id: 22219
+  also: [pêche Melba]
+  portion: 190 g, 1 glass
+  roles: frozen dessert
+  made: { ice cream: 42, peach: 36, raspberry: 15, sugar: 7 }
+  often: { cream: 10, almonds: 2 }
+  rows: { bls: Y995240 }
+
+poire belle Hélène:
+  id: 22220
+  also: [pear Helene]
+  portion: 190 g, 1 serving
+  roles: frozen dessert
+  made: { peeled pear: 44, ice cream: 35, dark chocolate: 9, cream: 7, sugar: 5 }
+  often: { almonds: 2 }
+  rows: { bls: Y995140 }
+
+poached pear:
+  id: 22221
+  also: [stewed pear, pear compote]
+  portion: 150 g, 1 pear
+  wiki: Compote
+  roles: canned fruit
+  made: { peeled pear: 76, water: 14, sugar: 9, lemon juice: 1 }
+  often: { red wine: 14, cinnamon: 0.1 }
+  rows: { bls: Y840853 }
+  tips:
+    sulfites histamine: Ask whether it was poached in wine or in plain syrup.
+
+baked Alaska:
+  id: 22222
+  also: [omelette norvégienne]
+  portion: 120 g, 1 slice
+  roles: frozen dessert
+  made: { ice cream: 55, sponge cake: 18, sugar: 15, egg white: 12 }
+  often: { rum: 1.5, raspberry jam: 5 }
+  rows: { bls: Y999242 }
+
+semifreddo:
+  id: 22223
+  also: [iced parfait]
+  portion: 100 g, 1 slice
+  roles: frozen dessert
+  made: { cream: 58, egg: 14, egg yolk: 10, sugar: 18, vanilla extract: 0.4 }
+  often: { almonds: 4, honey: 3 }
+  rows: { bls: Y991240 }
+  tips:
+    egg: The egg is raw or only lightly heated.
+
+tartufo:
+  id: 22224
+  also: [tartufo di Pizzo]
+  portion: 110 g, 1 tartufo
+  roles: frozen dessert
+  made: { chocolate ice cream: 45, ice cream: 35, hazelnuts: 7, dark chocolate: 9, cocoa powder: 2, sugar: 2 }
+  often: { rum: 1 }
+  rows: { bls: Y9A2030 }
+
+coffee ice cream:
+  id: 22225
+  also: [coffee gelato]
+  portion: 100 g, 2 scoops
+  roles: frozen dessert
+  made: { ice cream: 92, espresso: 8 }
+  rows: { bls: S220200 }
+
+chocolate chip ice cream:
+  id: 22226
+  also: [stracciatella ice cream, stracciatella gelato]
+  portion: 100 g, 2 scoops
+  wiki: Stracciatella (ice cream)
+  roles: frozen dessert
+  made: { ice cream: 90, dark chocolate: 10 }
+  rows: { bls: S231200 }
+
+ice cream sundae:
+  id: 22227
+  also: [sundae, knickerbocker glory]
+  portion: 220 g, 1 glass
+  wiki: Sundae
+  roles: frozen dessert
+  made: { ice cream: 52, fruit cocktail: 31, cream: 15, sugar: 2 }
+  often: { wafer biscuit: 2, chocolate sauce: 6, hazelnuts: 2 }
+  rows: { bls: Y992060 }
+  tips:
+    gluten wheat treeNuts: Ask for it without the wafer and the nut topping.
+
+Zimtsterne:
+  id: 22228
+  also: [cinnamon stars]
+  portion: 30 g, 3 biscuits
+  wiki: Zimtstern
+  roles: biscuit
+  made: { ground almonds: 48, icing sugar: 40, egg white: 13, cinnamon: 1.2 }
+  often: { hazelnuts: 15, wheat flour: 4, kirsch: 1 }
+  rows: { bls: D610500 }
+  tips:
+    gluten wheat: The classic recipe has no flour, but packaged ones often add some.
+
+Vanillekipferl:
+  id: 22229
+  also: [vanilla crescents]
+  portion: 30 g, 4 biscuits
+  roles: biscuit
+  made: { wheat flour: 39, butter: 31, ground almonds: 16, sugar: 16, vanilla extract: 0.5 }
+  often: { egg yolk: 4, hazelnuts: 10, walnuts: 10 }
+  rows: { bls: D753500 }
+
+Pfeffernüsse:
+  id: 22230
+  portion: 30 g, 3 biscuits
+  roles: biscuit
+  made: { wheat flour: 46, sugar: 34, glucose syrup: 16, water: 4, mixed spice: 1, black pepper: 0.1 }
+  often: { honey: 8, egg: 5, rye flour: 10, butter: 4 }
+  rows: { bls: D652300 }
+  risks:
+    treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
+
+Basler Läckerli:
+  id: 22231
+  also: [Leckerli]
+  portion: 30 g, 3 biscuits
+  roles: biscuit
+  made: { wheat flour: 36, honey: 25, sugar: 19, almonds: 11, mixed peel: 9, kirsch: 1.5, mixed spice: 1 }
+  often: { hazelnuts: 5 }
+  rows: { bls: D6A1000 }
+
+Dominosteine:
+  id: 22232
+  portion: 38 g, 3 pieces
+  wiki: Dominostein
+  roles: biscuit
+  made: { dark chocolate: 27, sugar: 20, marzipan: 17, wheat flour: 14, glucose syrup: 13, apple: 10, pectin: 0.5, mixed spice: 0.3 }
+  often: { apricot: 6, honey: 2, egg: 1 }
+  rows: { bls: D650100 }
+
+Nussecke:
+  id: 22233
+  also: [nut triangle, nut corner]
+  portion: 75 g, 1 piece
+  roles: sweet pastry
+  made: { hazelnuts: 26, wheat flour: 23, butter: 20, sugar: 18, dark chocolate: 7, egg: 5, apricot jam: 4 }
+  often: { almonds: 8 }
+  rows: { bls: D733600 }
+
+chocolate biscuit cake:
+  id: 22234
+  also: [Kalter Hund, hedgehog slice, chocolate salami]
+  portion: 55 g, 1 slice
+  wiki: Hedgehog slice
+  roles: cake
+  made: { plain biscuit: 38, coconut oil: 23, sugar: 18, dark chocolate: 10, cocoa powder: 6, milk: 5 }
+  often: { egg: 7, butter: 15, rum: 1, almonds: 4 }
+  rows: { bls: D7A7700 }
+
+mazarin:
+  id: 22235
+  also: [Swedish almond tart]
+  portion: 55 g, 1 tart
+  wiki: Tart
+  roles: sweet pastry
+  made: { sweet shortcrust pastry: 40, marzipan: 30, egg: 13, butter: 10, icing sugar: 9 }
+  rows: { bls: D4A5100 }

@@ -60,6 +60,7 @@ Bircher muesli:
   roles: [cold cereal, porridge]
   made: { apple: 30, yoghurt: 25, milk: 22, oats: 17, hazelnuts: 3, raisins: 3 }
   often: { honey: 3 }
+  rows: { bls: X092060 }
 
 muesli:
   id: 9007
@@ -266,7 +267,7 @@ rice and wheat flakes:
   roles: cold cereal
   made: { rice flour: 46, wheat: 38, sugar: 12, barley malt extract: 3, salt: 1 }
   often: { skimmed milk powder: 1.5 }
-  rows: { cofid: 11-760 }
+  rows: { bls: C522100, cofid: 11-760 }
 
 multigrain hoops:
   id: 9027
@@ -311,7 +312,7 @@ chocolate cereal:
   roles: cold cereal
   made: { wholemeal flour: 52, sugar: 23, maize flour: 17, cocoa powder: 6, sunflower oil: 1.5, salt: 0.5 }
   often: { barley malt extract: 1.5, skimmed milk powder: 1, soya lecithin: 0.3 }
-  rows: { cofid: 11-762 }
+  rows: { bls: C539200, cofid: 11-762 }
 
 chocolate pillow cereal:
   id: 9031
@@ -378,3 +379,15 @@ puffed amaranth:
   roles: cold cereal
   made: { amaranth flour: 100 }
   rows: { bls: C530100 }
+
+millet porridge:
+  id: 9037
+  also: [Hirsebrei]
+  portion: 250 g, 1 bowl
+  wiki: Millet
+  roles: porridge
+  made: { milk: 62, millet: 36, sugar: 4 }
+  often: { butter: 2, honey: 3 }
+  rows: { bls: X9A2000 }
+  tips:
+    lactose dairy: It cooks just as well in water or a plant drink.

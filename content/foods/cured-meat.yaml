@@ -801,7 +801,6 @@ rillettes:
 
 Teewurst:
   id: 15062
-  also: [Mettwurst]
   portion: 30 g, 2 tablespoons
   roles: pate
   made: { pork belly: 60, pork: 37, curing salt: 1.9, black pepper: 0.3, paprika: 0.3 }
@@ -887,3 +886,141 @@ breaded ham:
   roles: cold cut
   made: { ham: 98, breadcrumbs: 2 }
   often: { gelatine: 0.3, egg yolk: 0.3, paprika: 0.02 }
+
+Landjäger:
+  id: 15070
+  portion: 45 g, 1 sausage
+  roles: cold cut
+  made: { beef: 55, pork: 30, pork belly: 40, curing salt: 1.9, salt: 1, black pepper: 0.3, caraway seeds: 0.2, garlic: 0.2 }
+  often: { red wine: 1, dextrose: 0.5, mustard powder: 0.2, lactose: 0.5 }
+  traits: [aged, fermented, smoked]
+  rows: { bls: W191000 }
+  risks:
+    celery: Celery is often in the seasoning, or is used as a natural curing agent.
+
+Mettwurst:
+  id: 15071
+  also: [Mettenden]
+  portion: 50 g, half a sausage
+  roles: [sausage, cold cut]
+  made: { pork: 70, pork belly: 38, curing salt: 1.9, black pepper: 0.3 }
+  often: { beef: 15, mustard seeds: 0.4, garlic: 0.2, dextrose: 0.4, paprika: 0.2 }
+  traits: [aged, fermented, smoked]
+  rows: { bls: W151000 }
+  risks:
+    celery: Celery is often in the seasoning, or is used as a natural curing agent.
+
+Jagdwurst:
+  id: 15072
+  portion: 50 g, 3 slices
+  roles: cold cut
+  made: { pork: 58, pork belly: 26, water: 14, curing salt: 1.8, black pepper: 0.2, mace: 0.1 }
+  often: { beef: 12, mustard seeds: 0.3, garlic powder: 0.1, pistachios: 1, dextrose: 0.4, paprika: 0.1 }
+  traits: [cured]
+  rows: { bls: W254000 }
+  risks:
+    celery: Celery is often in the seasoning, or is used as a natural curing agent.
+    soy: A little soya protein is often added.
+    dairy: A little milk protein is often added as a binder.
+  tips:
+    treeNuts: Green flecks in the slice are often pistachios.
+
+Bierschinken:
+  id: 15073
+  also: [beer ham, ham sausage]
+  portion: 50 g, 3 slices
+  roles: cold cut
+  made: { pork: 72, pork belly: 15, water: 11, curing salt: 1.8, white pepper: 0.2, mace: 0.1 }
+  often: { beef: 10, pistachios: 1, mustard powder: 0.2, dextrose: 0.4 }
+  traits: [cured]
+  rows: { bls: W271000 }
+  risks:
+    celery: Celery is often in the seasoning, or is used as a natural curing agent.
+    soy: A little soya protein is often added.
+    dairy: A little milk protein is often added as a binder.
+  tips:
+    gluten: Despite its name, it holds no beer.
+
+Debrecener:
+  id: 15074
+  also: [Debreziner, Debrecen sausage]
+  portion: 80 g, 1 sausage
+  roles: sausage
+  made: { pork: 58, pork belly: 27, water: 12, curing salt: 1.8, paprika: 1.2, garlic: 0.3 }
+  often: { beef: 20, mustard powder: 0.2, dextrose: 0.4 }
+  traits: [cured, smoked]
+  rows: { bls: W219100 }
+  risks:
+    celery: Celery is often in the seasoning, or is used as a natural curing agent.
+    soy: A little soya protein is often added.
+    dairy: A little milk protein is often added as a binder.
+
+Käsekrainer:
+  id: 15075
+  also: [cheese kransky, cheese sausage]
+  portion: 120 g, 1 sausage
+  roles: sausage
+  made: { pork: 52, pork belly: 21, Emmental: 15, water: 10, curing salt: 1.7, garlic: 0.3, black pepper: 0.2 }
+  often: { beef: 10, mustard powder: 0.2, dextrose: 0.4, potato starch: 1 }
+  traits: [cured, smoked]
+  rows: { bls: W255300 }
+  risks:
+    celery: Celery is often in the seasoning, or is used as a natural curing agent.
+
+chicken frankfurter:
+  id: 15076
+  also: [turkey frankfurter, chicken hot dog sausage]
+  portion: 70 g, 1 large sausage
+  wiki: Vienna sausage
+  roles: sausage
+  made: { chicken: 72, water: 19, rapeseed oil: 7, curing salt: 1.8, white pepper: 0.2 }
+  often: { turkey: 30, potato starch: 2, mustard powder: 0.2, garlic powder: 0.2, onion powder: 0.2, dextrose: 0.5, wheat starch: 1, soya protein: 1, milk protein: 1 }
+  traits: [cured, smoked]
+  rows: { bls: W212000 }
+  risks:
+    celery: Celery is often in the seasoning, or is used as a natural curing agent.
+    pork beef: The casing is often made from pork or beef.
+  tips:
+    pork beef: Choose skinless ones, or check what the casing is made from.
+
+turkey salami:
+  id: 15077
+  also: [poultry salami, chicken salami]
+  portion: 30 g, 5 slices
+  wiki: Salami
+  roles: cold cut
+  made: { turkey: 110, palm oil: 15, curing salt: 1.9, salt: 1.4, black pepper: 0.4, garlic: 0.3 }
+  often: { dextrose: 0.7, mustard powder: 0.2, paprika: 0.3, lactose: 0.5 }
+  traits: [aged, fermented]
+  rows: { bls: W147000 }
+  risks:
+    celery: Celery is often in the seasoning, or is used as a natural curing agent.
+    pork beef: Some brands add pork or beef fat, or use it for the casing.
+  tips:
+    pork: Poultry salami can hold pork fat, so read the whole label.
+
+game pâté:
+  id: 15078
+  also: [venison pâté, game terrine]
+  portion: 40 g, 2 tablespoons
+  wiki: Pâté
+  roles: pate
+  made: { pork belly: 42, venison: 34, pork liver: 17, onion: 4, curing salt: 1.6, juniper berries: 0.2 }
+  often: { egg: 3, cream: 4, port: 1.5, wheat flour: 2, pistachios: 1 }
+  traits: [cured]
+  rows: { bls: W391200 }
+  risks:
+    celery: Celery is often in the seasoning, or is used as a natural curing agent.
+
+pâté en croûte:
+  id: 15079
+  also: [pâté croûte]
+  portion: 90 g, 1 slice
+  wiki: Pâté
+  roles: pate
+  made: { pork: 36, shortcrust pastry: 32, pork belly: 19, water: 6, egg: 4, curing salt: 1.2, gelatine: 0.5 }
+  often: { veal: 12, chicken liver: 8, pistachios: 1.5, white wine: 2, shallot: 1.5 }
+  traits: [cured]
+  rows: { bls: W982900 }
+  risks:
+    celery: Celery is often in the seasoning, or is used as a natural curing agent.

@@ -583,3 +583,32 @@ thickened cream:
   often: { gelatine: 0.5 }
   tips:
     meat pork beef: This Australian cream is thickened with gelatine or with plant gums, and the label says which.
+
+fruit quark:
+  id: 10052
+  also: [Fruchtquark]
+  portion: 125 g, 1 pot
+  wiki: Quark (dairy product)
+  roles: yoghurt
+  made: { quark: 74, strawberry: 10, peach: 6, sugar: 10 }
+  often: { cornflour: 0.8, glucose-fructose syrup: 4, gelatine: 0.3 }
+  rows: { bls: M831100 }
+
+strawberry milk:
+  id: 10053
+  portion: 250 g, 1 glass
+  wiki: Flavored milk
+  roles: milky drink
+  made: { milk: 82, strawberry: 14, sugar: 4 }
+  often: { food colouring: 0.02 }
+  rows: { bls: X937510 }
+
+hazelnut yoghurt:
+  id: 10054
+  also: [nut yoghurt, hazelnut yogurt]
+  portion: 125 g, 1 pot
+  wiki: Yogurt
+  roles: yoghurt
+  made: { yoghurt: 87, sugar: 10, hazelnuts: 2.5 }
+  often: { cornflour: 1 }
+  rows: { bls: M2R9300 }

@@ -1098,6 +1098,7 @@ latte:
   portion: 300 g, 1 tall glass
   roles: [coffee, milky drink]
   made: { milk: 85, espresso: 15 }
+  rows: { bls: N418000 }
   tips:
     lactose: Ask for lactose-free milk or a plant drink.
 cappuccino:
@@ -1261,7 +1262,7 @@ milkshake:
   roles: smoothie
   made: { milk: 76, cream: 11, sugar: 10, skimmed milk powder: 3, vanilla extract: 0.2 }
   often: { glucose syrup: 3, egg yolk: 1 }
-  rows: { frida: 1683, nickel: milk-shake-vanilla-fast-food }
+  rows: { bls: M2H2300, frida: 1683, nickel: milk-shake-vanilla-fast-food }
   tips:
     gluten: Malted and biscuit flavours hold gluten, and the same mixer is often used for all of them.
 chocolate milkshake:
@@ -1420,3 +1421,44 @@ soya latte:
   made: { soya milk: 85, espresso: 15 }
   risks:
     dairy: Cafés often use one jug or steam wand for dairy and plant milks.
+Apfelschorle:
+  id: 24127
+  also: [apple spritzer]
+  portion: 330 g, 1 bottle
+  roles: soft drink
+  made: { apple juice: 55, sparkling water: 45 }
+  rows: { bls: N256000 }
+  tips:
+    fructose sorbitol: About half of it is apple juice, so a bottle still brings plenty of both.
+Spezi:
+  id: 24128
+  also: [cola mix, Mezzo Mix]
+  portion: 330 g, 1 bottle
+  roles: soft drink
+  made: { cola: 50, orangeade: 50 }
+  rows: { bls: N390100 }
+banana nectar:
+  id: 24129
+  also: [banana juice]
+  portion: 250 g, 1 glass
+  wiki: Juice
+  roles: juice
+  made: { water: 66, ripe banana: 25, sugar: 9, citric acid: 0.2 }
+  often: { glucose-fructose syrup: 6 }
+  rows: { bls: F503700 }
+drinking chocolate powder:
+  id: 24130
+  also: [chocolate drink powder, Nesquik]
+  portion: 15 g, 1 heaped tablespoon
+  wiki: Hot chocolate
+  roles: cocoa
+  made: { sugar: 77, cocoa powder: 22, salt: 0.3 }
+  often: { dextrose: 15, soya lecithin: 1, whey powder: 12 }
+  rows: { bls: S723000 }
+  tips:
+    dairy lactose: Powders made up with water usually hold milk. Those made up with milk often do not.
+plum juice:
+  id: 24131
+  like: cherry juice
+  wiki: Plum
+  rows: { bls: F220600 }

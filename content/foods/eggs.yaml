@@ -135,7 +135,7 @@ scrambled egg:
   wiki: Scrambled eggs
   roles: [egg, cooked breakfast]
   made: { egg: 82, milk: 16, butter: 6, salt: 0.5 }
-  rows: { cofid: 12-945 }
+  rows: { bls: Y720163, cofid: 12-945 }
   tips:
     lactose dairy: Cafés often add more milk or cream than a home cook would. Eggs scramble well with only a little oil and a low heat.
 
@@ -157,3 +157,27 @@ pickled egg:
   made: { egg: 93, white vinegar: 6, salt: 1 }
   often: { malt vinegar: 6 }
   traits: [pickled]
+
+cheese omelette:
+  id: 13015
+  also: [cheese omelet]
+  portion: 150 g, 1 omelette
+  wiki: Omelette
+  roles: cooked breakfast
+  made: { egg: 78, Cheddar: 18, butter: 5 }
+  often: { milk: 8 }
+  rows: { bls: Y730243 }
+  tips:
+    histamine: A fresh cheese such as mozzarella holds far less histamine than Cheddar.
+
+mushroom omelette:
+  id: 13016
+  also: [mushroom omelet]
+  portion: 180 g, 1 omelette
+  wiki: Omelette
+  roles: cooked breakfast
+  made: { egg: 64, mushroom: 34, butter: 5 }
+  often: { milk: 6, onion: 4 }
+  rows: { bls: Y731163 }
+  tips:
+    mannitol: Oyster mushrooms hold less mannitol than button mushrooms.

@@ -191,6 +191,7 @@ mushy peas:
   roles: side dish
   made: { marrowfat peas: 82, water: 17, salt: 0.6 }
   often: { butter: 2 }
+  rows: { bls: X570343 }
 braised red cabbage:
   id: 27021
   also: [Rotkohl, rødkål]
@@ -265,7 +266,7 @@ fishcakes:
   roles: [fish dish, breaded bite]
   made: { white fish: 38, peeled potato: 36, breadcrumbs: 12, vegetable oil: 7, wheat flour: 4, egg: 3 }
   often: { salmon: 30, milk: 4, butter: 2, onion: 3, Dijon mustard: 0.5, cornflour: 1 }
-  rows: { cofid: 16-407 }
+  rows: { bls: T930892, cofid: 16-407 }
 breaded scampi:
   id: 27029
   also: [scampi bites]
@@ -450,7 +451,7 @@ beef stew:
   roles: stew
   made: { beef: 34, beef stock: 33, peeled potato: 16, carrot: 12, onion: 10, wheat flour: 2, vegetable oil: 2 }
   often: { tomato paste: 1.5, red wine: 5, Worcestershire sauce: 0.6, garlic: 0.4, cornflour: 1 }
-  rows: { cofid: 19-473 }
+  rows: { bls: Y144423, cofid: 19-473 }
   tips:
     histamine: Cool and freeze leftovers quickly, since amines build up in stew kept in the fridge.
 Irish stew:
@@ -460,7 +461,7 @@ Irish stew:
   roles: stew
   made: { peeled potato: 34, lamb: 30, water: 22, onion: 11, carrot: 10 }
   often: { pearl barley: 5, celery: 4, beef stock: 20, wheat flour: 1, butter: 1 }
-  rows: { cofid: 19-479 }
+  rows: { bls: X469213, cofid: 19-479 }
 Lancashire hotpot:
   id: 27052
   also: [lamb hotpot]
@@ -1212,3 +1213,478 @@ chicken chasseur:
   roles: stew
   made: { chicken: 50, mushroom: 16, chicken stock: 16, tomato: 10, white wine: 9, shallot: 5, butter: 3, wheat flour: 1.5 }
   often: { beef stock: 12, bacon: 4, cream: 4, brandy: 1.5, cornflour: 1, garlic: 0.4 }
+Maultaschen:
+  id: 27141
+  also: [Swabian ravioli]
+  portion: 250 g, 3 pieces
+  wiki: Maultasche
+  roles: pasta dish
+  made: { egg pasta: 44, pork mince: 25, spinach: 13, bread roll: 7, onion: 6, egg: 5, parsley: 1 }
+  often: { beef mince: 10, bacon: 4, beef stock: 20, butter: 2, mustard powder: 0.1 }
+  rows: { bls: X760112 }
+Schupfnudeln:
+  id: 27142
+  portion: 220 g, 1 plate
+  wiki: Schupfnudel
+  roles: potato side
+  made: { peeled potato: 70, wheat flour: 21, egg: 7, butter: 4, salt: 0.7 }
+  often: { lard: 2, potato flakes: 8 }
+  rows: { bls: X659112 }
+Königsberger Klopse:
+  id: 27143
+  portion: 280 g, 3 meatballs in sauce
+  roles: stew
+  made: { beef stock: 38, mixed mince: 36, bread roll: 6, cream: 6, onion: 5, egg: 4, butter: 2.5, wheat flour: 2.5, capers: 1.5, lemon juice: 1 }
+  often: { anchovies: 1, veal: 20, mustard: 0.5, white wine: 3 }
+  rows: { bls: Y036333 }
+  tips:
+    fish: The classic recipe hides anchovy in the meatballs.
+beef olives:
+  id: 27144
+  also: [Rouladen, Rinderroulade, beef roulade]
+  portion: 260 g, 1 large roll in gravy
+  wiki: Rinderroulade
+  roles: stew
+  made: { beef: 55, beef stock: 28, onion: 10, gherkin: 6, bacon: 6, mustard: 2, vegetable oil: 2, wheat flour: 1.5 }
+  often: { red wine: 6, tomato paste: 1.5, sour cream: 3 }
+  rows: { bls: Y151112 }
+  tips:
+    mustard: Mustard is spread inside each roll before cooking, so it cannot be left off.
+Tafelspitz:
+  id: 27145
+  portion: 280 g, 1 serving
+  roles: roast or grill
+  made: { beef: 60, beef stock: 28, milk: 10, horseradish: 3, butter: 2, wheat flour: 2 }
+  often: { apple: 8, cream: 5, carrot: 6, leek: 4 }
+  rows: { bls: Y181132 }
+Jägerschnitzel:
+  id: 27146
+  also: [hunter's schnitzel]
+  portion: 280 g, 1 schnitzel in sauce
+  roles: roast or grill
+  made: { pork: 55, mushroom: 22, beef stock: 16, cream: 9, onion: 5, vegetable oil: 3, wheat flour: 2 }
+  often: { breadcrumbs: 6, egg: 4, white wine: 3, bacon: 3 }
+  rows: { bls: Y332532 }
+  tips:
+    gluten wheat: Even when the meat is not breaded, the sauce usually holds flour.
+saltimbocca:
+  id: 27147
+  also: [saltimbocca alla romana]
+  portion: 180 g, 2 escalopes
+  roles: roast or grill
+  made: { veal: 76, Parma ham: 12, white wine: 12, butter: 6, sage: 0.5 }
+  often: { wheat flour: 2, chicken stock: 10 }
+  rows: { bls: Y231133 }
+  tips:
+    gluten wheat: Ask for the veal to be cooked without a dusting of flour.
+Zürcher Geschnetzeltes:
+  id: 27148
+  also: [Zurich-style veal]
+  portion: 260 g, 1 serving
+  roles: stew
+  made: { veal: 46, mushroom: 18, cream: 17, beef stock: 10, white wine: 8, onion: 6, butter: 3, wheat flour: 1.5 }
+  rows: { bls: Y242013 }
+blanquette de veau:
+  id: 27149
+  also: [veal fricassee, veal blanquette]
+  portion: 300 g, 1 serving
+  roles: stew
+  made: { veal: 45, beef stock: 28, mushroom: 9, cream: 8, onion: 6, carrot: 5, butter: 3, wheat flour: 2.5, egg yolk: 1.5 }
+  often: { white wine: 4 }
+  rows: { bls: Y245013 }
+chicken fricassee:
+  id: 27150
+  also: [Hühnerfrikassee]
+  portion: 300 g, 1 serving
+  wiki: Fricassee
+  roles: stew
+  made: { chicken: 40, chicken stock: 34, mushroom: 12, cream: 8, butter: 3, wheat flour: 3, lemon juice: 0.6 }
+  often: { asparagus: 7, peas: 6, white wine: 4, egg yolk: 1.5, onion: 4 }
+  rows: { bls: Y564113 }
+chicken paprikash:
+  id: 27151
+  also: [paprika chicken, csirkepaprikás]
+  portion: 320 g, 1 serving
+  roles: stew
+  made: { chicken: 52, onion: 13, chicken stock: 13, sour cream: 11, red pepper: 8, tomato: 6, vegetable oil: 2, wheat flour: 1.5, paprika: 1.2 }
+  often: { lard: 2, garlic: 0.4 }
+  rows: { bls: Y560123 }
+Szeged goulash:
+  id: 27152
+  also: [Szegediner Gulasch, székelykáposzta, sauerkraut goulash]
+  portion: 330 g, 1 serving
+  wiki: Goulash
+  roles: stew
+  made: { pork: 38, sauerkraut: 34, water: 13, onion: 11, sour cream: 7, lard: 2, paprika: 1, garlic: 0.4, caraway seeds: 0.1 }
+  often: { wheat flour: 1.5, beef stock: 13 }
+  rows: { bls: Y341113 }
+venison stew:
+  id: 27153
+  also: [venison casserole, Hirschgulasch]
+  portion: 300 g, 1 serving
+  wiki: Venison
+  roles: stew
+  made: { venison: 50, beef stock: 24, red wine: 12, onion: 9, carrot: 6, vegetable oil: 2, wheat flour: 2, juniper berries: 0.1 }
+  often: { bacon: 4, mushroom: 8, redcurrant jelly: 2, butter: 2, tomato paste: 1 }
+  rows: { bls: Y514233 }
+jugged hare:
+  id: 27154
+  also: [Hasenpfeffer, civet de lièvre]
+  portion: 300 g, 1 serving
+  wiki: Jugging
+  roles: stew
+  made: { hare: 52, beef stock: 18, red wine: 16, onion: 9, bacon: 5, wheat flour: 2, butter: 2 }
+  often: { redcurrant jelly: 2, mushroom: 7, garlic: 0.4 }
+  rows: { bls: Y534133 }
+duck à l'orange:
+  id: 27155
+  also: [canard à l'orange]
+  portion: 250 g, 1 serving
+  roles: roast or grill
+  made: { duck: 66, orange: 15, orange juice: 12, chicken stock: 14, sugar: 2, red wine vinegar: 1 }
+  often: { orange liqueur: 1.5, butter: 2, wheat flour: 1, cornflour: 1 }
+  rows: { bls: Y576113 }
+Schweinshaxe:
+  id: 27156
+  also: [roast pork knuckle, golonka]
+  portion: 300 g, 1 knuckle without the bone
+  roles: roast or grill
+  made: { pork: 72, pork belly: 22, water: 12, onion: 5, salt: 1, caraway seeds: 0.1 }
+  often: { beer: 8, garlic: 0.5, celeriac: 2, mustard: 0.5 }
+  rows: { bls: Y362023 }
+  tips:
+    gluten: It is often basted with beer, which also goes into the gravy.
+Eisbein:
+  id: 27157
+  also: [pickled pork knuckle]
+  portion: 280 g, 1 knuckle without the bone
+  roles: roast or grill
+  made: { pork: 78, pork belly: 22, curing salt: 1.8, bay leaf: 0.05 }
+  often: { onion: 3, celeriac: 1.5 }
+  traits: [cured]
+  rows: { bls: Y301122 }
+liver and onions:
+  id: 27158
+  also: [fegato alla veneziana]
+  portion: 200 g, 1 serving
+  roles: roast or grill
+  made: { beef liver: 68, onion: 34, butter: 5, wheat flour: 3 }
+  often: { bacon: 8, beef stock: 12, white wine: 4 }
+  rows: { bls: Y273012 }
+  tips:
+    gluten wheat: The liver is usually floured before frying, so ask for it plain.
+Labskaus:
+  id: 27159
+  also: [lobscouse]
+  portion: 350 g, 1 plate
+  roles: stew
+  made: { peeled potato: 48, corned beef: 26, pickled beetroot: 11, onion: 8, gherkin: 6, butter: 2 }
+  often: { matjes herring: 10, egg: 12, lard: 2 }
+  rows: { bls: X693412 }
+  tips:
+    fish egg: The herring and fried egg usually come on the side, but some cooks mash herring in.
+Himmel und Erde:
+  id: 27160
+  also: [Himmel un Ääd]
+  portion: 380 g, 1 plate
+  roles: roast or grill
+  made: { peeled potato: 40, apple: 30, black pudding: 20, onion: 8, butter: 3 }
+  often: { milk: 6, bacon: 3 }
+  rows: { bls: X682533 }
+hutspot:
+  id: 27161
+  portion: 400 g, 1 plate
+  roles: stew
+  made: { peeled potato: 40, carrot: 28, onion: 15, kielbasa: 15, butter: 2 }
+  often: { milk: 5, beef: 12 }
+  rows: { bls: X469343 }
+chickpea stew:
+  id: 27162
+  portion: 350 g, 1 large bowl
+  wiki: Chickpea
+  roles: stew
+  made: { chickpeas: 38, canned tomato: 30, vegetable stock: 20, onion: 9, olive oil: 3, garlic: 0.7, paprika: 0.4 }
+  often: { spinach: 8, chorizo: 6 }
+  rows: { bls: X4A8030 }
+Tiroler Gröstl:
+  id: 27163
+  also: [Gröstl]
+  portion: 330 g, 1 plate
+  wiki: Hash (food)
+  roles: cooked breakfast
+  made: { peeled potato: 62, beef: 16, onion: 11, bacon: 9, butter: 4, marjoram: 0.1, caraway seeds: 0.1 }
+  often: { egg: 14 }
+  rows: { bls: X651823 }
+  tips:
+    egg: Ask for it without the fried egg on top.
+Speckknödel:
+  id: 27164
+  also: [Tyrolean dumplings, canederli]
+  portion: 180 g, 2 dumplings
+  wiki: Knödel
+  roles: side dish
+  made: { bread roll: 38, milk: 26, Black Forest ham: 14, egg: 13, onion: 6, wheat flour: 3, butter: 2, parsley: 1 }
+  often: { beef stock: 30 }
+  rows: { bls: X981252 }
+spinach dumplings:
+  id: 27165
+  also: [Spinatknödel, strangolapreti]
+  portion: 200 g, 3 dumplings
+  wiki: Knödel
+  roles: side dish
+  made: { spinach: 34, bread roll: 29, milk: 14, egg: 12, onion: 4, butter: 4, wheat flour: 3, Parmesan: 3 }
+  often: { garlic: 0.4 }
+  rows: { bls: X961462 }
+Zwiebelkuchen:
+  id: 27166
+  also: [German onion tart]
+  portion: 180 g, 1 slice
+  roles: pie or bake
+  made: { onion: 46, wheat flour: 20, sour cream: 13, milk: 9, egg: 8, bacon: 7, butter: 3, yeast: 0.7, caraway seeds: 0.2 }
+  rows: { bls: X916163 }
+  tips:
+    meat pork: Bacon is usual, even when the menu does not say so.
+pirozhki:
+  id: 27167
+  also: [piroshki, pyrizhky]
+  portion: 140 g, 2 buns
+  roles: handheld meal
+  made: { wheat flour: 37, mixed mince: 30, milk: 17, onion: 9, butter: 7, egg: 6, yeast: 1.1, salt: 0.9 }
+  often: { sour cream: 4 }
+  rows: { bls: X9A3080 }
+toast Hawaii:
+  id: 27168
+  also: [Hawaiian toast]
+  portion: 130 g, 1 slice
+  roles: sandwich
+  made: { canned pineapple: 30, white bread: 24, ham: 23, processed cheese: 20, butter: 3 }
+  often: { maraschino cherry: 2 }
+  rows: { bls: X081743 }
+gougères:
+  id: 27169
+  also: [cheese choux puffs]
+  portion: 45 g, 3 puffs
+  wiki: Gougère
+  roles: small bite
+  made: { egg: 36, water: 30, wheat flour: 25, Gruyère: 20, butter: 16 }
+  often: { milk: 15, mustard: 0.5 }
+  rows: { bls: D720800 }
+duchess potatoes:
+  id: 27170
+  also: [pommes duchesse]
+  portion: 130 g, 6 pieces
+  roles: potato side
+  made: { peeled potato: 90, egg yolk: 7, butter: 7, salt: 0.7, nutmeg: 0.05 }
+  often: { milk: 5, potato flakes: 5, wheat flour: 1.5 }
+  rows: { bls: X641000 }
+boulangère potatoes:
+  id: 27171
+  also: [pommes boulangère]
+  portion: 200 g, 1 serving
+  wiki: Pommes boulangère
+  roles: potato side
+  made: { peeled potato: 72, vegetable stock: 20, onion: 15, butter: 3, thyme: 0.1 }
+  often: { chicken stock: 20, garlic: 0.4 }
+  rows: { bls: X642063 }
+  tips:
+    meat: Ask which stock they were baked in.
+pilaf:
+  id: 27172
+  also: [rice pilaf, pilaff]
+  portion: 180 g, 1 cup
+  roles: cooked grain
+  made: { white rice: 86, onion: 8, butter: 4, chicken stock cube: 0.8 }
+  often: { garlic: 0.3, pasta: 6, almonds: 2 }
+  rows: { bls: X890662 }
+  tips:
+    gluten wheat: Short brown strands among the rice are wheat vermicelli.
+risi e bisi:
+  id: 27173
+  also: [risi bisi]
+  portion: 280 g, 1 bowl
+  roles: rice dish
+  made: { white rice: 56, peas: 28, chicken stock: 8, onion: 4, butter: 3, Parmesan: 2 }
+  often: { pancetta: 4 }
+  rows: { bls: X822212 }
+asparagus risotto:
+  id: 27174
+  portion: 320 g, 1 plate
+  wiki: Risotto
+  roles: rice dish
+  made: { risotto: 74, asparagus: 26 }
+  rows: { bls: X8A1080 }
+barley risotto:
+  id: 27175
+  also: [orzotto]
+  portion: 300 g, 1 plate
+  wiki: Orzotto
+  roles: rice dish
+  made: { pearl barley: 68, vegetable stock: 17, onion: 6, Parmesan: 4, butter: 3, olive oil: 2 }
+  often: { white wine: 5, mushroom: 12, garlic: 0.4, chicken stock: 17 }
+  rows: { bls: X991442 }
+  tips:
+    gluten: It looks like rice, but pearl barley holds gluten.
+pasta alla Norma:
+  id: 27176
+  portion: 350 g, 1 plate
+  roles: pasta dish
+  made: { pasta: 48, aubergine: 24, canned tomato: 24, ricotta: 5, olive oil: 5, garlic: 0.5, basil: 0.4 }
+  often: { onion: 4, pecorino: 2 }
+  rows: { bls: X740963 }
+canned ravioli:
+  id: 27177
+  also: [ravioli in tomato sauce]
+  portion: 400 g, 1 can
+  wiki: Ravioli
+  roles: pasta dish
+  made: { passata: 40, pasta: 32, water: 17, beef mince: 6, breadcrumbs: 2, sugar: 1.3, cornflour: 1, salt: 0.7, onion powder: 0.3 }
+  often: { pork mince: 5, carrot: 2, yeast extract: 0.2, celery: 0.5, egg: 1, Cheddar: 0.5 }
+  rows: { bls: E901000 }
+seafood pizza:
+  id: 27178
+  also: [pizza frutti di mare]
+  portion: 320 g, 1 small pizza
+  wiki: Pizza
+  roles: pizza
+  made: { pizza: 80, mixed seafood: 20, garlic: 0.4 }
+  often: { anchovies: 1.5 }
+  rows: { bls: X915333 }
+anchovy pizza:
+  id: 27179
+  also: [pizza Napoli]
+  portion: 320 g, 1 small pizza
+  wiki: Pizza
+  roles: pizza
+  made: { pizza: 90, anchovies: 4, black olives: 4, capers: 2 }
+  rows: { bls: X912363 }
+pizza quattro stagioni:
+  id: 27180
+  also: [four seasons pizza, pizza capricciosa]
+  portion: 320 g, 1 small pizza
+  roles: pizza
+  made: { pizza: 73, ham: 8, mushroom: 8, artichoke hearts: 8, black olives: 3 }
+  often: { red pepper: 5 }
+  rows: { bls: X914233 }
+stuffed mushrooms:
+  id: 27181
+  portion: 150 g, 4 mushrooms
+  roles: small bite
+  made: { mushroom: 76, cream cheese: 10, Gouda: 8, breadcrumbs: 6, onion: 5, butter: 3, garlic: 0.7 }
+  often: { bacon: 6, egg: 3 }
+  rows: { bls: X511463 }
+stuffed tomatoes:
+  id: 27182
+  also: [tomates farcies]
+  portion: 280 g, 2 tomatoes
+  roles: pie or bake
+  made: { tomato: 62, mixed mince: 28, onion: 6, breadcrumbs: 3, olive oil: 2, garlic: 0.4 }
+  often: { egg: 3, white rice: 10, Gouda: 4 }
+  rows: { bls: X556422 }
+stuffed aubergine:
+  id: 27183
+  also: [stuffed eggplant, karnıyarık, papoutsakia]
+  portion: 300 g, 2 halves
+  wiki: Stuffed eggplant
+  roles: pie or bake
+  made: { aubergine: 52, lamb mince: 20, tomato: 16, onion: 7, white rice: 6, olive oil: 4, garlic: 0.6 }
+  often: { beef mince: 20, kashkaval: 5, white sauce: 10 }
+  rows: { bls: X551463 }
+courgette fritters:
+  id: 27184
+  also: [zucchini fritters, kolokithokeftedes, mücver]
+  portion: 150 g, 3 fritters
+  wiki: Mücver
+  roles: small bite
+  made: { courgette: 66, egg: 13, wheat flour: 12, feta: 9, olive oil: 6, spring onion: 5, dill: 0.6 }
+  often: { garlic: 0.5 }
+  rows: { bls: X503053 }
+lecsó:
+  id: 27185
+  also: [letscho, peperonata]
+  portion: 200 g, 1 serving
+  roles: side dish
+  made: { red pepper: 54, tomato: 34, onion: 14, sunflower oil: 4, paprika: 0.6 }
+  often: { lard: 3, garlic: 0.5, kielbasa: 8, egg: 8 }
+  rows: { bls: X554043 }
+  tips:
+    meat pork: It is often started in lard or served with sausage, so ask.
+breaded Camembert:
+  id: 27186
+  also: [deep-fried Camembert, breaded Brie]
+  portion: 100 g, 3 wedges
+  wiki: Fried cheese
+  roles: breaded bite
+  made: { Camembert: 70, breadcrumbs: 13, egg: 7, vegetable oil: 7, wheat flour: 3 }
+  rows: { bls: Y780863 }
+fried cheese:
+  id: 27187
+  also: [smažený sýr]
+  portion: 140 g, 1 thick slice
+  wiki: Smažený sýr
+  roles: breaded bite
+  made: { Edam: 68, breadcrumbs: 13, egg: 8, vegetable oil: 7, wheat flour: 4 }
+  rows: { bls: Y780543 }
+blini:
+  id: 27188
+  also: [blinis]
+  portion: 45 g, 5 small blini
+  roles: small bite
+  made: { milk: 46, buckwheat flour: 19, wheat flour: 16, egg: 14, butter: 6, yeast: 1 }
+  often: { sour cream: 8 }
+  rows: { bls: Y813942 }
+  tips:
+    gluten wheat: Most blini mix buckwheat with wheat flour, and many use wheat alone.
+sole meunière:
+  id: 27189
+  portion: 200 g, 1 fish off the bone
+  roles: fish dish
+  made: { sole: 92, butter: 9, wheat flour: 4, lemon juice: 3, parsley: 0.6 }
+  rows: { bls: Y634433 }
+  tips:
+    gluten wheat: Ask for the fish to be grilled without flour.
+salmon en croûte:
+  id: 27190
+  also: [salmon Wellington]
+  portion: 200 g, 1 slice
+  wiki: Coulibiac
+  roles: fish dish
+  made: { salmon: 50, puff pastry: 35, spinach: 9, cream cheese: 8, egg: 2, dill: 0.3 }
+  often: { shallot: 2, mustard: 0.5 }
+  rows: { bls: Y6A2000 }
+lobster Thermidor:
+  id: 27191
+  portion: 220 g, half a lobster
+  roles: fish dish
+  made: { lobster: 55, cream: 16, fish stock: 10, white wine: 7, Gruyère: 5, butter: 4, shallot: 3, Dijon mustard: 1 }
+  often: { wheat flour: 2, egg yolk: 3, brandy: 1.5, cayenne pepper: 0.02 }
+  rows: { bls: Y682132 }
+escargots de Bourgogne:
+  id: 27192
+  also: [snails in garlic butter]
+  portion: 70 g, 6 snails
+  wiki: Snails as food
+  roles: small bite
+  made: { snails: 58, butter: 34, parsley: 3, garlic: 3, shallot: 3 }
+  often: { white wine: 3, breadcrumbs: 2 }
+  rows: { bls: Y687363 }
+  tips:
+    fructans: The garlic is chopped into the butter, so mopping it up brings most of the fructans.
+herring in cream sauce:
+  id: 27193
+  also: [creamed herring, Sahnehering]
+  portion: 150 g, 1 serving
+  wiki: Pickled herring
+  roles: preserved fish
+  made: { pickled herring: 48, sour cream: 28, apple: 9, onion: 8, gherkin: 7 }
+  often: { mayonnaise: 12 }
+  rows: { bls: Y611410 }
+chicken wrap:
+  id: 27194
+  portion: 220 g, 1 wrap
+  wiki: Wrap (food)
+  roles: sandwich
+  made: { flour tortilla: 32, chicken breast: 32, lettuce: 12, tomato: 12, mayonnaise: 8, cucumber: 4 }
+  often: { yoghurt: 6, onion: 4, mild Cheddar: 5, garlic: 0.3 }
+  rows: { bls: Y599112 }
+  tips:
+    egg mustard: Ask for it without mayonnaise or dressing.

@@ -509,3 +509,15 @@ bacon fat:
   wiki: Bacon
   roles: hard fat
   made: { lard: 98, bacon: 1.5, salt: 0.5 }
+
+herb butter:
+  id: 17046
+  also: [maître d'hôtel butter, Kräuterbutter, parsley butter]
+  portion: 15 g, 1 tablespoon
+  wiki: Compound butter
+  roles: spreading fat
+  made: { butter: 88, parsley: 6, chives: 2, lemon juice: 3, salt: 1 }
+  often: { garlic: 2, shallot: 2 }
+  rows: { bls: Y790160 }
+  tips:
+    fructans: Bought herb butter usually holds garlic. At home, use parsley and chives alone.

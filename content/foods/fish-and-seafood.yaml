@@ -1490,3 +1490,8 @@ smoked oysters:
   family: bivalves
   traits: [liberator, smoked, canned, spoilsQuickly]
   rows: { bls: T780702 }
+
+garfish:
+  id: 16131
+  like: mackerel
+  rows: { bls: T061100 }

@@ -90,6 +90,7 @@ coconut drink:
   estimates:
     fructans: 1 Half a glass tests low, but a full glass of some brands passes the limit for fructans.
   overrule:
+    sorbitol: 0 A glass holds only about a spoonful of coconut milk, too little for its sorbitol to count.
     nickel: 1 It is mostly water, so a glass brings far less nickel than canned coconut milk.
   risks:
     soy: Coconut drinks for coffee are often blended with soya.
@@ -196,6 +197,8 @@ coconut yoghurt:
   made: { coconut milk: 70, water: 26, tapioca starch: 4 }
   often: { cornflour: 3 }
   traits: [cultured]
+  overrule:
+    sorbitol: 0 A small pot of plain coconut yoghurt tests low in FODMAPs, which outranks the estimate for canned coconut milk.
   tips:
     fodmap fructans: Choose one with no inulin or chicory root fibre on the label.
     dairy: Check that it is made from coconut, and is not a dairy yoghurt flavoured with it.
@@ -323,6 +326,7 @@ vegan cream cheese:
   roles: [fresh cheese, soft cheese]
   made: { water: 66, coconut oil: 23, potato starch: 9, salt: 1.2 }
   often: { cornflour: 3 }
+  rows: { bls: H882100 }
   risks:
     treeNuts: Many kinds are made from almonds or cashews.
     gluten: Some widely sold brands add oats.
@@ -550,6 +554,7 @@ vegetable burger:
   roles: burger patty
   made: { mixed vegetables: 48, peeled potato: 18, breadcrumbs: 16, onion: 9, rapeseed oil: 8, salt: 0.8 }
   often: { egg: 4 }
+  rows: { bls: X5A1000 }
   risks:
     celery dairy: Celery, milk or cheese is often part of the mix.
 
@@ -584,7 +589,7 @@ vegan mince:
   roles: [mince, plant protein]
   made: { water: 66, textured soya protein: 27, rapeseed oil: 5, salt: 0.8 }
   often: { yeast extract: 1, barley malt extract: 1, wheat gluten: 3, onion powder: 0.6, cornflour: 1 }
-  rows: { frida: 1786 }
+  rows: { bls: H765082, frida: 1786 }
 
 pea protein mince:
   id: 12052
@@ -833,7 +838,6 @@ gluten-free breadcrumbs:
 
 gluten-free cracker:
   id: 12073
-  also: [gluten-free crispbread]
   portion: 25 g, 4 crackers
   wiki: Gluten-free diet
   roles: cracker
@@ -952,3 +956,24 @@ low-FODMAP pasta sauce:
   made: { canned tomato: 80, water: 13, garlic-infused oil: 4, sugar: 1, basil: 1, salt: 0.8 }
   tips:
     fodmap fructose: Tomato sets the limit here, so keep to the serving on the jar.
+
+gluten-free waffle:
+  id: 12085
+  portion: 75 g, 1 waffle
+  wiki: Waffle
+  roles: sweet breakfast
+  made: { gluten-free flour: 33, milk: 28, egg: 18, butter: 14, sugar: 12, gluten-free baking powder: 0.8 }
+  often: { soya flour: 2 }
+  rows: { bls: D617000 }
+  risks:
+    wheat: Some brands use gluten-free wheat starch, which does not suit wheat allergy.
+
+lentil burger:
+  id: 12086
+  also: [lentil patty]
+  portion: 100 g, 1 patty
+  wiki: Veggie burger
+  roles: burger patty
+  made: { lentils: 62, onion: 10, carrot: 9, oats: 8, breadcrumbs: 6, vegetable oil: 5, garlic: 0.6, cumin: 0.3 }
+  often: { egg: 5, tomato paste: 2, soy sauce: 1, mustard: 1 }
+  rows: { bls: X5A1050 }

@@ -1070,7 +1070,6 @@ dried mango:
     sulfites: Often treated with sulfites to keep its colour.
 dried pineapple:
   id: 1097
-  also: [candied pineapple, glacé pineapple]
   portion: 40 g, 4 tablespoons
   wiki: Dried fruit
   roles: dried fruit
@@ -1701,6 +1700,7 @@ fruit salad:
   roles: [melon, tropical fruit]
   made: { cantaloupe: 25, apple: 20, pineapple: 20, grapes: 15, orange: 10, strawberry: 10 }
   often: { watermelon: 20, mango: 10, kiwi fruit: 10 }
+  rows: { bls: X270112 }
   tips:
     fodmap: Make your own from orange, kiwi fruit, pineapple and blueberries.
 fruit cocktail:
@@ -1768,3 +1768,37 @@ freeze-dried raspberry:
   estimates:
     fructans: 1 A portion equals a handful of fresh raspberries, which hold some fructans.
     oxalate: 1 Surveys of oxalate in raspberries disagree widely, so keep to a small portion.
+fruit compote:
+  id: 1153
+  also: [stewed fruit]
+  portion: 140 g, 1 small bowl
+  wiki: Compote
+  roles: [stewing fruit, canned fruit]
+  made: { apple: 25, pear: 20, plum: 15, cherry: 12, water: 18, sugar: 10 }
+  often: { apricot: 12, cinnamon: 0.1 }
+  rows: { bls: Y842153 }
+  tips:
+    sorbitol fructose: Stewing does not remove sorbitol or fructose, and both pass into the syrup.
+banana chips:
+  id: 1154
+  also: [banana crisps]
+  portion: 30 g, 1 handful
+  wiki: Banana chip
+  roles: [dried fruit, crisps]
+  made: { green banana: 190, coconut oil: 28, sugar: 14 }
+  often: { honey: 2 }
+  rows: { bls: F850100 }
+  tips:
+    honey: Some are glazed with honey, so check the label.
+cloudberry:
+  id: 1155
+  also: [bakeapple, hjortron]
+  portion: 70 g, half a cup
+  wiki: Rubus chamaemorus
+  roles: berry
+  is: plant
+  family: raspberries and their relatives
+  rows: { bls: F408000 }
+  estimates:
+    fructans: 1 It has had little testing, and its close relative the raspberry holds fructans.
+    histamine: 1 It has had little study, and advice lists name its close relative the raspberry as a histamine liberator.

@@ -615,6 +615,7 @@ liquorice root:
   is: plant
   family: pinch spices
   estimates:
+    nickel: 1 Low-nickel diet lists name liquorice, though only a little of the root is used.
     oxalate: 2 Liquorice root is very rich in oxalate.
     histamine: 1 Some advice lists name liquorice as a histamine liberator, though the evidence is weak.
 paprika:

@@ -653,6 +653,7 @@ rotisserie chicken:
   made: { chicken: 125, salt: 1, sunflower oil: 1 }
   often: { paprika: 0.4, onion powder: 0.3, garlic powder: 0.3, sugar: 0.5, cornflour: 0.5, yeast extract: 0.2 }
   traits: [spoilsQuickly]
+  rows: { bls: Y560312 }
   risks:
     wheat gluten soy: Some shops use a rub or stuffing made with wheat or soya.
   tips:

@@ -354,5 +354,6 @@ shashlik:
   roles: roast or grill
   made: { pork: 105, onion: 12, vinegar: 2, vegetable oil: 2, salt: 1, black pepper: 0.3 }
   often: { lamb: 50, beef: 50, kefir: 7, mayonnaise: 4, garlic: 0.7, paprika: 0.4 }
+  rows: { bls: Y336022 }
   tips:
     pork: In eastern Europe it is usually pork, and in Central Asia usually lamb, so ask.

@@ -647,7 +647,7 @@ gravy:
   roles: gravy
   made: { chicken stock: 90, wheat flour: 5, rapeseed oil: 4, salt: 0.5 }
   often: { beef stock: 45, butter: 3, lard: 2, red wine: 1.5, cornflour: 2, soya lecithin: 0.1 }
-  rows: { nickel: brown-gravy-canned-or-bottled, oxalate: gravy-2008 = 1 x 171564/1 }
+  rows: { bls: X330043, nickel: brown-gravy-canned-or-bottled, oxalate: gravy-2008 = 1 x 171564/1 }
   tips:
     gluten wheat: Thicken the meat juices with cornflour instead of flour.
 gravy granules:
@@ -814,6 +814,7 @@ honey mustard:
   roles: [salad dressing, dip]
   made: { Dijon mustard: 30, honey: 30, rapeseed oil: 30, cider vinegar: 10 }
   often: { mayonnaise: 30 }
+  rows: { bls: X3A8020 }
 mayonnaise:
   id: 19071
   also: [mayo]
@@ -1277,7 +1278,6 @@ béarnaise sauce:
     mustard: Jars and packet mixes often hold mustard.
 beurre blanc:
   id: 19117
-  also: [white wine sauce]
   portion: 45 g, 3 tablespoons
   roles: cooking sauce
   made: { butter: 62, white wine: 28, shallot: 10, white wine vinegar: 6 }
@@ -1549,6 +1549,7 @@ soured cream and chive dip:
   roles: dip
   made: { sour cream: 62, mayonnaise: 30, onion: 5, chives: 2, salt: 0.7 }
   often: { cornflour: 1.5, garlic powder: 0.3, onion powder: 1, yeast extract: 0.3 }
+  rows: { bls: X3A9040 }
 queso dip:
   id: 19149
   also: [nacho cheese sauce, chile con queso, cheese dip]
@@ -1874,3 +1875,145 @@ gluten-free gravy granules:
   risks:
     yeast: Most brands are flavoured with yeast extract.
     meat beef: Some flavours hold beef or chicken extract.
+Obatzda:
+  id: 19182
+  also: [Obazda, Obatzter]
+  portion: 50 g, 3 tablespoons
+  roles: dip
+  made: { Camembert: 58, cream cheese: 18, butter: 14, onion: 9, paprika: 0.8, caraway seeds: 0.2 }
+  often: { wheat beer: 3 }
+  rows: { bls: M863000 }
+  tips:
+    gluten wheat: Many recipes stir in a splash of beer, so ask.
+sweet mustard:
+  id: 19183
+  also: [Bavarian mustard, süßer Senf]
+  portion: 15 g, 1 tablespoon
+  wiki: Mustard (condiment)
+  roles: table sauce
+  made: { water: 35, brown sugar: 32, mustard seeds: 19, white vinegar: 13, salt: 0.8 }
+  often: { honey: 3 }
+  rows: { bls: R135000 }
+Cumberland sauce:
+  id: 19184
+  portion: 30 g, 2 tablespoons
+  roles: relish
+  made: { redcurrant jelly: 62, port: 16, orange juice: 14, lemon juice: 5, mustard: 2, orange zest: 1 }
+  often: { red wine: 8, shallot: 2, ground ginger: 0.2 }
+  rows: { bls: X381063 }
+mustard sauce:
+  id: 19185
+  also: [Senfsoße]
+  portion: 70 g, 1 small ladle
+  wiki: Mustard (condiment)
+  roles: gravy
+  made: { vegetable stock: 48, milk: 32, mustard: 8, butter: 6, wheat flour: 6 }
+  often: { cream: 12, white wine: 5, chicken stock: 40, shallot: 3 }
+  rows: { bls: X326453 }
+onion sauce:
+  id: 19186
+  also: [soubise]
+  portion: 70 g, 1 small ladle
+  roles: gravy
+  made: { milk: 58, onion: 32, butter: 6, wheat flour: 5, salt: 0.5 }
+  often: { cream: 8, chicken stock: 25 }
+  rows: { bls: X323253 }
+Madeira sauce:
+  id: 19187
+  also: [sauce madère]
+  portion: 60 g, 4 tablespoons
+  roles: gravy
+  made: { beef stock: 80, Madeira: 12, butter: 5, wheat flour: 4, shallot: 3 }
+  often: { tomato paste: 1.5 }
+  rows: { bls: X339243 }
+white wine sauce:
+  id: 19188
+  also: [sauce vin blanc]
+  portion: 70 g, 1 small ladle
+  wiki: Velouté sauce
+  roles: gravy
+  made: { vegetable stock: 52, white wine: 24, cream: 14, butter: 6, wheat flour: 4 }
+  often: { fish stock: 45, chicken stock: 45, shallot: 4, egg yolk: 2 }
+  rows: { bls: X329153 }
+  tips:
+    fish: When it comes with fish, it is usually made with fish stock.
+velouté:
+  id: 19189
+  also: [velouté sauce]
+  portion: 70 g, 1 small ladle
+  wiki: Velouté sauce
+  roles: [cooking sauce, gravy]
+  made: { chicken stock: 88, butter: 6, wheat flour: 6 }
+  often: { fish stock: 45, beef stock: 45, milk: 20 }
+  rows: { bls: X320053 }
+  tips:
+    gluten wheat: At home, thicken the stock with rice flour or cornflour.
+chasseur sauce:
+  id: 19190
+  also: [hunter's sauce, Jägersoße]
+  portion: 80 g, 1 ladle
+  wiki: Chasseur (sauce)
+  roles: gravy
+  made: { beef stock: 56, mushroom: 24, white wine: 10, shallot: 5, butter: 4, wheat flour: 3, tomato paste: 1.5 }
+  often: { cream: 8, bacon: 3 }
+  rows: { bls: X332163 }
+blue cheese sauce:
+  id: 19191
+  also: [Gorgonzola sauce, Roquefort sauce, Stilton sauce]
+  portion: 80 g, 1 ladle
+  wiki: Blue cheese
+  roles: [pasta sauce, gravy]
+  made: { cream: 42, Gorgonzola: 28, milk: 27, butter: 3 }
+  often: { wheat flour: 2, white wine: 5, garlic: 0.5, vegetable stock: 15 }
+  rows: { bls: X3A4000 }
+Frankfurt green sauce:
+  id: 19192
+  also: [grüne Soße]
+  portion: 120 g, half a cup
+  wiki: Green sauce
+  roles: dip
+  made: { sour cream: 42, yoghurt: 23, egg: 15, parsley: 4, chives: 4, sorrel: 3, chervil: 3, cress: 3, mustard: 1.5, vinegar: 1 }
+  often: { mayonnaise: 10, onion: 3 }
+  rows: { bls: X382160 }
+lentil Bolognese:
+  id: 19193
+  also: [lentil ragù]
+  portion: 180 g, 2 ladles
+  wiki: Bolognese sauce
+  roles: pasta sauce
+  made: { canned tomato: 45, lentils: 35, onion: 8, carrot: 7, celery: 4, olive oil: 3, tomato paste: 3, garlic: 0.6 }
+  often: { red wine: 4, vegetable stock: 12, soy sauce: 1 }
+  rows: { bls: X3A6020 }
+  tips:
+    galactans: Rinsed canned lentils hold fewer galactans than lentils cooked from dry.
+soya Bolognese:
+  id: 19194
+  also: [vegan Bolognese, vegetarian Bolognese]
+  portion: 180 g, 2 ladles
+  wiki: Bolognese sauce
+  roles: pasta sauce
+  made: { canned tomato: 56, water: 16, textured soya protein: 7, onion: 8, carrot: 6, tomato paste: 4, olive oil: 3, garlic: 0.6 }
+  often: { celery: 3, red wine: 3, soy sauce: 1, yeast extract: 0.3 }
+  rows: { bls: H923900 }
+crispy fried onions:
+  id: 19195
+  also: [crispy onions, French fried onions, Röstzwiebeln]
+  portion: 10 g, 2 tablespoons
+  wiki: Fried onion
+  roles: onion flavour
+  made: { onion: 190, palm oil: 40, wheat flour: 24, salt: 1.2 }
+  rows: { bls: G860192 }
+  tips:
+    gluten wheat: Most tubs are dusted with wheat flour before frying.
+pickled ginger:
+  id: 19196
+  also: [sushi ginger]
+  portion: 10 g, 4 slices
+  wiki: Gari (ginger)
+  roles: pickle
+  made: { fresh ginger: 65, rice vinegar: 18, sugar: 10, water: 5, salt: 2 }
+  often: { food colouring: 0.02, aspartame: 0.05, sorbitol: 1 }
+  traits: [pickled]
+  rows: { bls: R912000 }
+  tips:
+    sorbitol: Some packs are sweetened with sorbitol, so check the label.

@@ -35,7 +35,7 @@ chicken noodle soup:
   roles: soup
   made: { chicken stock: 66, egg pasta: 15, chicken: 8, carrot: 5, onion: 3, celery: 3 }
   often: { cornflour: 1, yeast extract: 0.3, soya protein: 0.3, garlic: 0.3 }
-  rows: { nickel: soup-chicken-noodle-canned-condensed-prepared-with-water }
+  rows: { bls: X452263, nickel: soup-chicken-noodle-canned-condensed-prepared-with-water }
 cream of chicken soup:
   id: 26005
   portion: 300 g, 1 bowl
@@ -43,7 +43,7 @@ cream of chicken soup:
   roles: soup
   made: { chicken stock: 68, milk: 10, chicken: 8, cream: 6, wheat flour: 3, onion: 3, butter: 2 }
   often: { cornflour: 2, yeast extract: 0.3 }
-  rows: { cofid: 17-695 }
+  rows: { bls: X458143, cofid: 17-695 }
   ignore:
     cofid fructose: The table gives next to no glucose, though the onion in this dish holds more glucose than fructose, so the excess is not real.
 mushroom soup:
@@ -426,7 +426,7 @@ coleslaw:
   roles: side salad
   made: { cabbage: 55, mayonnaise: 28, carrot: 15, sugar: 1, vinegar: 1 }
   often: { onion: 4, cream: 3, celery seed: 0.1 }
-  rows: { oxalate: coleslaw-fast-food-2023 = 0.5 x 170300/1 }
+  rows: { bls: X2A1030, oxalate: coleslaw-fast-food-2023 = 0.5 x 170300/1 }
   estimates:
     fructans: 1 Often made with a little onion, which is rich in fructans.
   tips:
@@ -519,7 +519,7 @@ pasta salad:
   roles: [side salad, main salad]
   made: { pasta: 64, tomato: 12, red pepper: 9, cucumber: 9, vegetable oil: 6 }
   often: { mayonnaise: 14, red onion: 4, sweetcorn: 5, mozzarella: 7, celery: 3, vinaigrette: 6 }
-  rows: { cofid: 15-872 }
+  rows: { bls: X1A3020, cofid: 15-872 }
 rice salad:
   id: 26058
   portion: 180 g, 1 serving
@@ -547,7 +547,7 @@ tuna salad:
   roles: side salad
   made: { canned tuna: 70, mayonnaise: 28, lemon juice: 2 }
   often: { onion: 5, sweetcorn: 10 }
-  rows: { oxalate: tuna-salad-2008 = 1 x 175160/2 }
+  rows: { bls: X1A8060, oxalate: tuna-salad-2008 = 1 x 175160/2 }
   estimates:
     fructans: 1 Often made with a little onion, which is rich in fructans.
   risks:
@@ -702,3 +702,175 @@ prawn cocktail:
   rows: { bls: X1A9000 }
   tips:
     fish: The pink sauce often has Worcestershire sauce in it, which holds anchovy.
+broccoli soup:
+  id: 26079
+  also: [cream of broccoli soup]
+  portion: 300 g, 1 bowl
+  wiki: Cream of broccoli soup
+  roles: soup
+  made: { vegetable stock: 50, broccoli: 36, onion: 6, cream: 6, butter: 2 }
+  often: { wheat flour: 2, peeled potato: 6, milk: 10, chicken stock: 40 }
+  rows: { bls: X444613 }
+  tips:
+    gluten wheat: Ask whether it is thickened with flour or with potato.
+spinach soup:
+  id: 26080
+  also: [cream of spinach soup]
+  portion: 300 g, 1 bowl
+  roles: soup
+  made: { vegetable stock: 56, spinach: 26, cream: 8, onion: 5, butter: 2.5, wheat flour: 2.5 }
+  often: { milk: 15, egg yolk: 1.5, garlic: 0.4, peeled potato: 6, chicken stock: 40 }
+  rows: { bls: X445643 }
+  tips:
+    oxalate: The cooking water stays in the soup, and so does the oxalate.
+celeriac soup:
+  id: 26081
+  also: [cream of celeriac soup]
+  portion: 300 g, 1 bowl
+  wiki: Celeriac
+  roles: soup
+  made: { vegetable stock: 54, celeriac: 32, cream: 7, onion: 5, butter: 2 }
+  often: { peeled potato: 8, wheat flour: 2, chicken stock: 40 }
+  rows: { bls: X445713 }
+red pepper soup:
+  id: 26082
+  also: [roasted red pepper soup]
+  portion: 300 g, 1 bowl
+  wiki: Bell pepper
+  roles: soup
+  made: { vegetable stock: 48, red pepper: 38, onion: 6, cream: 6, olive oil: 2, garlic: 0.4 }
+  often: { tomato: 12, wheat flour: 1.5, chicken stock: 40 }
+  rows: { bls: X4A4010 }
+cold cucumber soup:
+  id: 26083
+  portion: 250 g, 1 bowl
+  wiki: Tarator
+  roles: soup
+  made: { cucumber: 42, yoghurt: 34, buttermilk: 22, olive oil: 1.5, dill: 0.6, garlic: 0.5 }
+  often: { walnuts: 3 }
+  rows: { bls: X476540 }
+sauerkraut soup:
+  id: 26084
+  also: [kapuśniak, kapustnica]
+  portion: 300 g, 1 bowl
+  wiki: Cabbage soup
+  roles: soup
+  made: { vegetable stock: 52, sauerkraut: 25, peeled potato: 14, onion: 5, red pepper: 4, vegetable oil: 1.5, paprika: 0.3 }
+  often: { kielbasa: 8, sour cream: 5, wheat flour: 1.5, beef stock: 40 }
+  rows: { bls: X446913 }
+  tips:
+    meat pork: It is often simmered with smoked sausage or ribs, even when none shows.
+barley soup:
+  id: 26085
+  also: [Graupensuppe, vegetable barley soup]
+  portion: 300 g, 1 bowl
+  wiki: Pearl barley
+  roles: soup
+  made: { vegetable stock: 60, pearl barley: 18, carrot: 8, leek: 6, celeriac: 4, onion: 3, butter: 1 }
+  often: { peeled potato: 10, bacon: 3, beef stock: 40 }
+  rows: { bls: X462623 }
+liver dumpling soup:
+  id: 26086
+  also: [Leberknödelsuppe]
+  portion: 330 g, 1 bowl
+  wiki: Leberknödel
+  roles: soup
+  made: { beef stock: 72, beef liver: 12, bread roll: 7, milk: 4, egg: 3, onion: 2, marjoram: 0.1 }
+  often: { pork liver: 8, lard: 1 }
+  rows: { bls: X427363 }
+pancake soup:
+  id: 26087
+  also: [Flädlesuppe, Frittatensuppe]
+  portion: 300 g, 1 bowl
+  wiki: Pancake
+  roles: soup
+  made: { beef stock: 82, milk: 9, wheat flour: 4.5, egg: 4, butter: 0.8, chives: 0.4 }
+  rows: { bls: X412513 }
+stracciatella soup:
+  id: 26088
+  also: [Roman egg soup]
+  portion: 300 g, 1 bowl
+  wiki: Stracciatella (soup)
+  roles: soup
+  made: { beef stock: 86, egg: 12, Parmesan: 2, parsley: 0.3 }
+  often: { semolina: 1.5, chicken stock: 45 }
+  rows: { bls: X411613 }
+blueberry soup:
+  id: 26089
+  also: [blåbärssoppa, bilberry soup]
+  portion: 250 g, 1 mug
+  roles: soup
+  made: { water: 58, bilberry: 32, sugar: 8, potato starch: 2 }
+  often: { cornflour: 2 }
+  rows: { bls: X493343 }
+cold cherry soup:
+  id: 26090
+  also: [meggyleves, sour cherry soup]
+  portion: 250 g, 1 bowl
+  wiki: Sour cherry soup
+  roles: soup
+  made: { water: 50, sour cherry: 39, sugar: 9, cornflour: 2, cinnamon: 0.1 }
+  often: { sour cream: 12, wheat flour: 1.5, red wine: 5 }
+  rows: { bls: X492143 }
+chickpea salad:
+  id: 26091
+  portion: 180 g, 1 bowl
+  wiki: Chickpea
+  roles: side salad
+  made: { canned chickpeas: 62, tomato: 14, red pepper: 8, red onion: 7, olive oil: 5, red wine vinegar: 3, parsley: 1 }
+  often: { feta: 8, cucumber: 12, garlic: 0.4 }
+  rows: { bls: X177063 }
+  tips:
+    galactans: Use canned chickpeas and rinse them well.
+green bean salad:
+  id: 26092
+  also: [Bohnensalat]
+  portion: 130 g, 1 small bowl
+  wiki: Bean salad
+  roles: side salad
+  made: { green beans: 83, onion: 7, vegetable oil: 5, white wine vinegar: 4, salt: 0.5 }
+  often: { mustard: 1 }
+  rows: { bls: X171242 }
+  estimates:
+    fructans: 1 It is dressed with raw onion, which brings fructans.
+  tips:
+    fructans: Use chives in place of the onion.
+Wurstsalat:
+  id: 26093
+  also: [sausage salad]
+  portion: 220 g, 1 plate
+  roles: main salad
+  made: { bologna: 62, gherkin: 16, onion: 11, vegetable oil: 6, vinegar: 5 }
+  often: { Emmental: 15, mustard: 1 }
+  rows: { bls: X1A7020 }
+Fleischsalat:
+  id: 26094
+  also: [German meat salad]
+  portion: 60 g, 3 tablespoons
+  wiki: Wurstsalat
+  roles: side salad
+  made: { bologna: 45, mayonnaise: 36, gherkin: 19 }
+  often: { onion: 3, yoghurt: 6 }
+  rows: { bls: W985000 }
+seafood salad:
+  id: 26095
+  also: [insalata di mare]
+  portion: 150 g, 1 small plate
+  wiki: Seafood
+  roles: main salad
+  made: { mixed seafood: 80, olive oil: 8, celery: 4, lemon juice: 4, white wine vinegar: 2, parsley: 1, garlic: 0.5 }
+  often: { red pepper: 6, onion: 4, surimi: 10 }
+  rows: { bls: X1A9020 }
+  tips:
+    fish gluten egg: Cheaper mixes hold surimi, which brings fish and often wheat and egg.
+glass noodle salad:
+  id: 26096
+  also: [yam woon sen]
+  portion: 250 g, 1 plate
+  wiki: Thai salads
+  roles: main salad
+  made: { glass noodles: 46, chicken: 18, carrot: 10, tomato: 8, red onion: 6, lime juice: 4, fish sauce: 3, vegetable oil: 2, sugar: 1.5, red chilli: 0.6, garlic: 0.5 }
+  often: { prawns: 10, pork mince: 12, peanuts: 3, celery: 3, soy sauce: 2, sesame oil: 1 }
+  rows: { bls: X1A3000 }
+  tips:
+    peanuts crustaceans: Ask about peanuts and dried shrimp, which are often tossed in at the end.

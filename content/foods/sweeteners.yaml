@@ -585,7 +585,7 @@ jam:
   roles: jam
   made: { sugar: 58, strawberry: 25, raspberry: 20, pectin: 0.7, citric acid: 0.3 }
   often: { glucose-fructose syrup: 20, blackberry: 10, apple: 10 }
-  rows: { frida: 1057, oxalate: jams-and-preserves-2023 = 1 x 169641/1, ciqual: 31006 }
+  rows: { bls: S132000, frida: 1057, oxalate: jams-and-preserves-2023 = 1 x 169641/1, ciqual: 31006 }
   overrule:
     oxalate: 0 A spoonful of jam has been measured low in oxalate, which outranks the estimate for its berries.
   tips:
@@ -822,3 +822,21 @@ redcurrant jelly:
   made: { sugar: 60, redcurrant: 40, pectin: 0.5, citric acid: 0.3 }
   often: { glucose-fructose syrup: 20 }
   rows: { ciqual: 31095 }
+chestnut spread:
+  id: 20078
+  also: [crème de marrons, sweet chestnut purée]
+  portion: 20 g, 1 tablespoon
+  wiki: Chestnut
+  roles: sweet spread
+  made: { chestnuts: 50, sugar: 42, water: 8, vanilla extract: 0.2 }
+  often: { glucose syrup: 10 }
+  rows: { bls: S143000 }
+raspberry coulis:
+  id: 20079
+  also: [raspberry sauce]
+  portion: 40 g, 2 tablespoons
+  wiki: Coulis
+  roles: cake topping
+  made: { raspberry: 82, sugar: 16, lemon juice: 2 }
+  often: { cornflour: 1 }
+  rows: { bls: Y8A3040 }

@@ -550,6 +550,7 @@ sugar-free gummy sweets:
   roles: sweets
   made: { maltitol: 75, water: 16, gelatine: 7, citric acid: 1.5 }
   often: { food colouring: 0.1 }
+  rows: { bls: S342000 }
   estimates:
     salicylate: 1 Fruit flavourings can bring salicylates.
   tips:
@@ -1019,6 +1020,7 @@ coated peanuts:
   roles: savoury snack
   made: { peanuts: 52, wheat flour: 27, cornflour: 10, sugar: 6, vegetable oil: 3, salt: 1.5 }
   often: { soy sauce: 2, paprika: 0.5, onion powder: 0.4, yeast extract: 0.3 }
+  rows: { bls: H810100 }
   risks:
     treeNuts: Usually packed beside tree nuts, and most packs carry a warning for them.
 
@@ -1061,6 +1063,7 @@ energy bar:
   roles: snack bar
   made: { oats: 30, rice malt syrup: 28, soya protein: 12, sugar: 10, puffed rice: 10, date: 6, sunflower oil: 4 }
   often: { almonds: 5, peanuts: 5, milk protein: 4, barley malt extract: 1, fructose: 5, inulin: 3 }
+  rows: { bls: S820100 }
 
 date and nut bar:
   id: 23097
@@ -1122,3 +1125,98 @@ yoghurt raisins:
   often: { soya lecithin: 0.4, wheat flour: 1.5, glucose syrup: 1 }
   risks:
     treeNuts peanuts: Often made beside tree nuts and peanuts, and many packs warn that it may contain them.
+
+pâte de fruits:
+  id: 23103
+  portion: 30 g, 3 pieces
+  roles: sweets
+  made: { sugar: 58, glucose syrup: 22, apple sauce: 18, pectin: 1.5, citric acid: 0.7 }
+  often: { food colouring: 0.05, gelatine: 1 }
+  rows: { bls: S440000 }
+  tips:
+    meat pork beef: Most are set with pectin, but check the label for gelatine.
+
+rum balls:
+  id: 23104
+  also: [rum truffles, Rumkugeln]
+  portion: 40 g, 2 balls
+  wiki: Rum ball
+  roles: chocolate
+  made: { dark chocolate: 42, sugar: 24, butter: 14, chocolate sprinkles: 12, rum: 5, cocoa powder: 3 }
+  often: { sponge cake: 30, desiccated coconut: 6, sorbitol: 8 }
+  rows: { bls: S640000 }
+  tips:
+    sorbitol: Packaged ones are often kept soft with sorbitol, so check the label for E420.
+
+chocolate teacake:
+  id: 23105
+  also: [marshmallow teacake, Schokokuss, flødebolle]
+  portion: 25 g, 1 teacake
+  wiki: Chocolate-coated marshmallow treats
+  roles: chocolate
+  made: { glucose syrup: 36, sugar: 22, dark chocolate: 22, egg white: 11, wheat flour: 8, vegetable oil: 1 }
+  often: { milk chocolate: 22, gelatine: 1 }
+  rows: { bls: S582200 }
+
+chocolate marzipan:
+  id: 23106
+  also: [marzipan bar, marzipan chocolate]
+  portion: 35 g, 1 small bar
+  wiki: Marzipan
+  roles: chocolate
+  made: { marzipan: 55, dark chocolate: 45 }
+  often: { invert sugar: 3 }
+  rows: { bls: S561500 }
+
+chocolate cornflake cake:
+  id: 23107
+  also: [chocolate cornflake clusters, Choco Crossies]
+  portion: 30 g, 1 cake
+  wiki: Chocolate crackles
+  roles: chocolate
+  made: { milk chocolate: 68, cornflakes: 32 }
+  often: { golden syrup: 10, butter: 8, almonds: 6 }
+  rows: { bls: S692000 }
+  tips:
+    gluten: Ordinary cornflakes hold barley malt, so use gluten-free ones at home.
+
+chocolate rice cake:
+  id: 23108
+  portion: 17 g, 1 rice cake
+  wiki: Puffed rice cake
+  roles: snack bar
+  made: { milk chocolate: 57, rice cake: 43 }
+  often: { dark chocolate: 57 }
+  rows: { bls: C532900 }
+
+candied pineapple:
+  id: 23109
+  also: [glacé pineapple]
+  portion: 25 g, 1 small handful
+  wiki: Candied fruit
+  roles: [cake topping, sweets]
+  made: { pineapple: 60, sugar: 52, glucose syrup: 18 }
+  often: { glucose-fructose syrup: 15 }
+  rows: { bls: S475100 }
+  risks:
+    sulfites: Candied fruit is often treated with sulfites to keep its colour.
+
+cheese straws:
+  id: 23110
+  also: [cheese twists]
+  portion: 30 g, 3 straws
+  wiki: Cheese straw
+  roles: savoury snack
+  made: { puff pastry: 76, Emmental: 26, egg: 4 }
+  often: { Cheddar: 15, paprika: 0.3, mustard powder: 0.3 }
+  rows: { bls: Y780743 }
+
+cheese biscuits:
+  id: 23111
+  also: [cheese sablés, cheese crackers]
+  portion: 30 g, 1 handful
+  wiki: Cheese cracker
+  roles: savoury snack
+  made: { wheat flour: 47, butter: 28, Cheddar: 28, salt: 0.8 }
+  often: { egg yolk: 4, paprika: 0.3, yeast extract: 0.4, mustard powder: 0.2, soya lecithin: 0.2 }
+  rows: { bls: D736100 }

@@ -1011,7 +1011,7 @@ potato flakes:
   roles: [starchy mash, thickener]
   is: nightshade
   family: potato tubers
-  rows: { frida: 602, ciqual: 4022 }
+  rows: { bls: K213000, frida: 602, ciqual: 4022 }
   estimates:
     salicylate: 0 They are made from peeled potato, which patient lists put in the negligible group for salicylate.
     oxalate: 2 They are made from peeled potato, and a portion still brings a fair amount of oxalate.
@@ -2217,3 +2217,8 @@ chicory root:
     oxalate nickel: 1 Roots of the daisy family hold some oxalate and nickel.
   tips:
     fructans: It mostly turns up in herbal teas, coffee substitutes and high-fibre bars, so read the label.
+cardoon:
+  id: 2208
+  like: globe artichoke
+  portion: 100 g, 1 stalk
+  rows: { bls: G414100 }
