@@ -3,7 +3,7 @@ import { themed } from "../theme/ThemeProvider.js";
 import { space } from "../theme/tokens.js";
 import Row from "./Row.js";
 
-/** Holds a screen's main action, which stays in reach above the keyboard. */
+/** Holds a screen's main action, which stays in reach however far the body scrolls. */
 export default function Footer({ children }) {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, 12);

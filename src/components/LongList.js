@@ -1,10 +1,14 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useLayoutEffect, useMemo, useRef } from "react";
+import { Keyboard } from "react-native";
 import useBottomClearance from "./useBottomClearance.js";
 
 // Otherwise the list would follow a row that a search has moved, and open halfway down the results.
 const STAY_PUT = { disabled: true };
+
+// In points. Enough for the fastest fling to survive a few dropped frames.
+const DRAW_AHEAD = 600;
 
 const keyOf = ({ id }) => String(id);
 
@@ -22,7 +26,9 @@ export default function LongList({ filterKey, ...rest }) {
     <FlashList
       ref={list}
       keyExtractor={keyOf}
-      keyboardDismissMode="on-drag"
+      drawDistance={DRAW_AHEAD}
+      automaticallyAdjustKeyboardInsets
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={STAY_PUT}
       contentContainerStyle={useMemo(() => ({ paddingBottom }), [paddingBottom])}

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, View } from "react-native";
+import { KeyboardAvoidingView, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themed } from "../theme/ThemeProvider.js";
 import { size } from "../theme/tokens.js";
@@ -7,8 +7,9 @@ import { size } from "../theme/tokens.js";
 export default function Page({ children }) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
+  // On iOS the scroll views make room for the keyboard, and bring the focused field into view.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === "android"} style={styles.page}>
       <View style={[styles.column, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         {children}
       </View>

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Dialog } from "react-native-paper";
 import { radius, space } from "../theme/tokens.js";
 import Button from "./Button.js";
@@ -34,48 +34,39 @@ export default function QuestionDialog({
     <Button key={words} title={words} kind={kind} style={styles.pill} onPress={() => answer(value)} />
   );
 
-  // Paper draws the dialog. The Modal around it holds focus and takes Android's back button.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={cancel}
-    >
-      <Dialog visible onDismiss={cancel} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <View style={styles.heading}>
-            <IconDisc name={icon} tone={tone} size={56} />
-            <Text variant="headline" level={2} centred>
-              {title}
+    <Dialog visible onDismiss={cancel} style={styles.dialog}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.heading}>
+          <IconDisc name={icon} tone={tone} size={56} />
+          <Text variant="headline" level={2} centred>
+            {title}
+          </Text>
+          {body && (
+            <Text quiet centred>
+              {body}
             </Text>
-            {body && (
-              <Text quiet centred>
-                {body}
-              </Text>
-            )}
-          </View>
-          {choices && (
-            <ChoicePicker label={title} choices={choices} position={position} onChange={setPosition} />
           )}
-          {offered
-            .filter(({ explanation }) => explanation)
-            .map((explained) => (
-              <View key={explained.title} style={styles.explained}>
-                {buttonFor(explained)}
-                <Text variant="small" quiet centred>
-                  {explained.explanation}
-                </Text>
-              </View>
-            ))}
-          <Row wraps>
-            {buttonFor({ title: cancelTitle ?? t("common.cancel"), kind: "outline" })}
-            {offered.filter(({ explanation }) => !explanation).map(buttonFor)}
-          </Row>
-        </ScrollView>
-      </Dialog>
-    </Modal>
+        </View>
+        {choices && (
+          <ChoicePicker label={title} choices={choices} position={position} onChange={setPosition} />
+        )}
+        {offered
+          .filter(({ explanation }) => explanation)
+          .map((explained) => (
+            <View key={explained.title} style={styles.explained}>
+              {buttonFor(explained)}
+              <Text variant="small" quiet centred>
+                {explained.explanation}
+              </Text>
+            </View>
+          ))}
+        <Row wraps>
+          {buttonFor({ title: cancelTitle ?? t("common.cancel"), kind: "outline" })}
+          {offered.filter(({ explanation }) => !explanation).map(buttonFor)}
+        </Row>
+      </ScrollView>
+    </Dialog>
   );
 }
 

@@ -7,6 +7,8 @@ export default function ScrollBody(props) {
   return (
     <ScrollView
       tabIndex={0}
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.body, { paddingBottom }]}
       {...props}

@@ -12,7 +12,7 @@ function distance(food, candidate, jobOf) {
     jobs.includes(jobOf(role)) ? position * 2 + Math.min(1, jobs.indexOf(jobOf(role))) : Infinity,
   );
   const gap = Math.min(...gaps);
-  return gap < Infinity && lastWord(food) === lastWord(candidate) ? gap - 0.5 : gap;
+  return lastWord(food) === lastWord(candidate) ? gap - 0.5 : gap;
 }
 
 // A fourth kind of pasta helps less than rice noodles do.
@@ -28,13 +28,14 @@ function varied(ranked) {
  */
 export function findSwaps(food, { foods, roleGroups, profileIds, overrides }) {
   function closest(jobOf) {
+    const jobs = new Set(food.roles.map(jobOf));
+    const sharesJob = (role) => jobs.has(jobOf(role));
     const found = [];
     for (const candidate of foods) {
-      const gap = candidate.id === food.id ? Infinity : distance(food, candidate, jobOf);
-      if (gap === Infinity) continue;
+      if (candidate.id === food.id || !candidate.roles.some(sharesJob)) continue;
       const { rating, isIncomplete } = combinedRating(candidate, profileIds, overrides.get(candidate.id));
       if (rating !== null && rating < 2 && !isIncomplete)
-        found.push({ candidate, cost: gap + rating * 0.25 });
+        found.push({ candidate, cost: distance(food, candidate, jobOf) + rating * 0.25 });
     }
     return found.sort((a, b) => a.cost - b.cost || b.candidate.familiarity - a.candidate.familiarity);
   }

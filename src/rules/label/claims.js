@@ -50,7 +50,8 @@ export function withoutClaims(segments, { claims }) {
       )
         kept.length -= 2;
     } else {
-      kept.push(isName(current) ? { ...current, cleared } : current);
+      current.cleared = cleared;
+      kept.push(current);
       if (current.kind !== "filler" && current.kind !== "amount") cleared = [];
     }
   }

@@ -15,6 +15,18 @@ function additiveTerm(additive) {
   return { kind: "additive", item: { ...additive, packedRatings: packRatings(ratings) } };
 }
 
+/** For each profile, a pattern for the words that name its allergen, whole or as a part ("wheatmeal"). */
+function allergenPatterns(hints) {
+  const patterns = new Map();
+  for (const id of PROFILE_IDS) {
+    const words = hints
+      .filter(([, profileIds]) => profileIds.includes(id))
+      .map(([word]) => (word.length < SHORTEST_INNER_HINT ? `^${word}$` : word));
+    if (words.length > 0) patterns.set(id, new RegExp(words.join("|")));
+  }
+  return patterns;
+}
+
 /** Foods that only spelling tells apart, by that spelling: "pepper" is the spice and "peppers" the vegetable. */
 function lookAlikes(foodTerms) {
   const byStem = new Map();
@@ -46,7 +58,7 @@ export function createLexicon({ foods, additives, labelWords, labelPhrases }) {
     labelPhrases
       .filter((phrase) => phrase.kind === kind)
       .flatMap(({ words, profileIds }) => words.map((word) => [nameKey(word), profileIds]));
-  const hints = phrasesOf("allergenWord");
+  const allergenWords = allergenPatterns(phrasesOf("allergenWord"));
   const foodTerms = foods.map((item) => ({ kind: "food", item }));
   const additiveTerms = new Map(additives.map((additive) => [additive, additiveTerm(additive)]));
 
@@ -64,10 +76,6 @@ export function createLexicon({ foods, additives, labelWords, labelPhrases }) {
     bySpelling: lookAlikes(foodTerms),
     claims: new Map(phrasesOf("claim")),
     additivesFor: (number) => byNumber(number).map((additive) => additiveTerms.get(additive)),
-    /** The profiles whose allergen a word names, whole or as a part ("wheatmeal"). */
-    allergensIn: (key) =>
-      hints.flatMap(([hint, profileIds]) =>
-        (hint.length < SHORTEST_INNER_HINT ? key === hint : key.includes(hint)) ? profileIds : [],
-      ),
+    namesAllergen: (key, profileId) => allergenWords.get(profileId)?.test(key) ?? false,
   };
 }

@@ -84,7 +84,7 @@ export function parseLabel(label, lexicon) {
     if (isName(next)) {
       const { statement, isMinor, head, phrase } = level;
       const printed = text.slice(next.words[0].start, next.words.at(-1).end);
-      const mention = { ...next, text: printed, statement, isMinor, head, phrase, children: [] };
+      const mention = Object.assign(next, { text: printed, statement, isMinor, head, phrase, children: [] });
       for (const list of [mentions, phrase, head?.children]) list?.push(mention);
     } else if (next.kind === "close") {
       const bracket = leaveColons(level);

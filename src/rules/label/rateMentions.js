@@ -1,10 +1,17 @@
 import { bundledRating } from "../combinedRating.js";
-import { ALLERGEN_PROFILES, isAllergen } from "../profiles.js";
+import { isAllergen, PROFILE_IDS } from "../profiles.js";
 import { OFTEN_RATING } from "../rating/mixture.js";
 
-const allergensOf = (item, least) => ALLERGEN_PROFILES.filter((id) => bundledRating(item, id) >= least);
+const NOT_ZERO = /[^0]/g;
 
-const namedAllergens = (mention, lexicon) => mention.words.flatMap((word) => lexicon.allergensIn(word.key));
+// Most ingredients are 0 for most profiles, and those need no look.
+const notableProfiles = ({ packedRatings }) =>
+  Array.from(packedRatings.matchAll(NOT_ZERO), ({ index }) => PROFILE_IDS[index]);
+
+const allergensOf = (item, least) =>
+  notableProfiles(item).filter((id) => isAllergen(id) && bundledRating(item, id) >= least);
+
+const namesAllergen = ({ words }, id, lexicon) => words.some(({ key }) => lexicon.namesAllergen(key, id));
 
 const isPlainAllergen = (mention, lexicon) => lexicon.claims.get(mention.key)?.some(isAllergen) ?? false;
 
@@ -44,82 +51,66 @@ function isExplained({ kind, children, phrase, head }, lexicon) {
   );
 }
 
-function rateIngredient(mention, { lexicon, profileIds, overrides, listedAllergens }) {
+function rateIngredient(mention, finding, { lexicon, overrides, listedAllergens }, counts) {
   const { item } = mention.term;
-  const isTrace = mention.statement === "traces" && allergensOf(item, OFTEN_RATING).length > 0;
-  const isAllergenOnly = isTrace || onlyNamesAllergen(mention, lexicon, listedAllergens);
+  finding.isTrace &&= allergensOf(item, OFTEN_RATING).length > 0;
+  const isAllergenOnly = finding.isTrace || onlyNamesAllergen(mention, lexicon, listedAllergens);
   const refined = refinedForm(mention, lexicon);
   const isReplaced = isSpelledOut(mention, lexicon);
   const own = mention.kind === "food" ? overrides.get(item.id) : undefined;
-  const isNamed = (id) => namedAllergens(mention, lexicon).includes(id);
-  const finding = { isTrace, ratings: {}, hides: [], unrated: [] };
 
-  for (const id of profileIds) {
-    const bundled = bundledRating(item, id);
-    if (!isAllergen(id)) {
-      const rating =
-        isAllergenOnly || (refined && bundledRating(refined, id) === 0)
-          ? 0
-          : (own?.[id] ?? (isReplaced ? 0 : bundled));
-      if (rating === null) finding.unrated.push(id);
-      else finding.ratings[id] = rating;
-      continue;
-    }
-    // "Often contains" means "check the label". This is the label, so it is a doubt and not a find.
-    const isFound = bundled > 0 && ((bundled === 3 && !isReplaced) || isNamed(id));
-    if (
-      bundled === OFTEN_RATING &&
-      !isFound &&
-      !isTrace &&
-      !mention.children.some((child) => child.term.item)
-    )
-      finding.hides.push(id);
-    finding.ratings[id] = Math.max(isFound ? bundled : 0, own?.[id] ?? 0);
+  function doseRating(id, bundled) {
+    if (isAllergenOnly || (refined && bundledRating(refined, id) === 0)) return 0;
+    return own?.[id] ?? (isReplaced ? 0 : bundled);
   }
-  return { ...finding, overriddenIds: profileIds.filter((id) => own?.[id] === finding.ratings[id]) };
+
+  function allergenRating(id, bundled) {
+    const isFound = bundled > 0 && ((bundled === 3 && !isReplaced) || namesAllergen(mention, id, lexicon));
+    // "Often contains" means "check the label". This is the label, so it is a doubt and not a find.
+    const isInDoubt = bundled === OFTEN_RATING && !isFound && !finding.isTrace;
+    if (isInDoubt && !mention.children.some((child) => child.term.item)) finding.hides.push(id);
+    return Math.max(isFound ? bundled : 0, own?.[id] ?? 0);
+  }
+
+  for (const profileId of own ? PROFILE_IDS : notableProfiles(item)) {
+    const bundled = bundledRating(item, profileId);
+    if (bundled === 3 && !mention.statement) listedAllergens.add(profileId);
+    if (!counts(profileId)) continue;
+    const rating = isAllergen(profileId)
+      ? allergenRating(profileId, bundled)
+      : doseRating(profileId, bundled);
+    if (rating === null) finding.unrated.push(profileId);
+    else if (rating > 0) finding.flags.push({ profileId, rating, isOverride: own?.[profileId] === rating });
+  }
 }
 
 function rateMention(mention, context) {
-  const profileIds = mention.cleared.length
-    ? context.profileIds.filter((id) => !mention.cleared.includes(id))
-    : context.profileIds;
-  if (mention.term.item) return rateIngredient(mention, { ...context, profileIds });
-  const among = (ids) => profileIds.filter((id) => ids.includes(id));
-  const named = mention.kind === "unknown" ? among(namedAllergens(mention, context.lexicon)) : [];
-  return {
-    isTrace: mention.statement === "traces",
-    ratings: Object.fromEntries(named.map((id) => [id, 3])),
-    hides:
-      mention.kind === "unknown" || isExplained(mention, context.lexicon)
-        ? []
-        : among(mention.term.profileIds),
+  const { text, kind, term, statement, cleared } = mention;
+  const { lexicon, profileIds, active } = context;
+  const counts = (id) => active.has(id) && !cleared.includes(id);
+  const finding = {
+    text,
+    kind,
+    item: term.item,
+    isMinor: !!mention.isMinor,
+    isTrace: statement === "traces",
+    flags: [],
+    hides: [],
     unrated: [],
-    overriddenIds: [],
   };
+  if (term.item) rateIngredient(mention, finding, context, counts);
+  else if (kind === "unknown") {
+    const named = profileIds.filter((id) => counts(id) && namesAllergen(mention, id, lexicon));
+    finding.flags = named.map((profileId) => ({ profileId, rating: 3 }));
+  } else if (!isExplained(mention, lexicon)) finding.hides = term.profileIds.filter(counts);
+
+  if (finding.isTrace) for (const flag of finding.flags) flag.rating = OFTEN_RATING;
+  finding.flags.sort((a, b) => b.rating - a.rating);
+  return finding;
 }
 
 /** For each mention: the profiles that it `flags`, worst first, those it could hide, and those unrated. */
-export function rateMentions(mentions, context) {
-  const listedAllergens = new Set();
-  return mentions.map((mention) => {
-    const { ratings, overriddenIds, ...finding } = rateMention(mention, { ...context, listedAllergens });
-    if (mention.term.item && !mention.statement)
-      allergensOf(mention.term.item, 3).forEach((id) => listedAllergens.add(id));
-    const flags = Object.keys(ratings)
-      .filter((profileId) => ratings[profileId] > 0)
-      .map((profileId) => ({
-        profileId,
-        rating: finding.isTrace ? OFTEN_RATING : ratings[profileId],
-        isOverride: overriddenIds.includes(profileId),
-      }))
-      .sort((a, b) => b.rating - a.rating);
-    return {
-      text: mention.text,
-      kind: mention.kind,
-      item: mention.term.item,
-      isMinor: !!mention.isMinor,
-      flags,
-      ...finding,
-    };
-  });
+export function rateMentions(mentions, { lexicon, profileIds, overrides }) {
+  const context = { lexicon, profileIds, overrides, active: new Set(profileIds), listedAllergens: new Set() };
+  return mentions.map((mention) => rateMention(mention, context));
 }

@@ -7,12 +7,16 @@ const WORD = `([${WORD_CHARACTERS}]+(?:['’‘\`][${WORD_CHARACTERS}]*)*)`;
 const MARK = "([([{]|[)\\]}]|\\.\\.\\.| [-–—] |[,;•·|.!?:\\n&+/])";
 const TOKEN = new RegExp([AMOUNT, E_NUMBER, WORD, MARK].join("|"), "gi");
 
-const MARKS = [
-  ["open", "([{"],
-  ["close", ")]}"],
-  ["stop", ".!?"],
-  ["colon", ":-–—"],
-];
+const MARKS = {
+  open: ["(", "[", "{"],
+  close: [")", "]", "}"],
+  stop: [".", "!", "?"],
+  colon: [":", " - ", " – ", " — "],
+  ellipsis: ["..."],
+};
+const MARK_KINDS = new Map(
+  Object.entries(MARKS).flatMap(([kind, marks]) => marks.map((mark) => [mark, kind])),
+);
 
 const count = (text, pattern) => text.match(pattern)?.length ?? 0;
 
@@ -20,7 +24,8 @@ function tidyText(text) {
   const plain = text
     .replace(/[™®\u00ad\u200b-\u200d]/g, "")
     .normalize("NFKC")
-    .replace(/\s+/g, (space) => (/[\n\r\u2028\u2029]/.test(space) ? "\n" : " "))
+    .replace(/[^\S\n\r\u2028\u2029]+/g, " ")
+    .replace(/ ?[\n\r\u2028\u2029]\s*/g, "\n")
     .trim()
     .replace(/([a-z])[-\u2010]\n(?!free|and\b)([a-z])/gi, "$1$2")
     .replace(/\bno\.? ?(?=\d)/gi, "")
@@ -50,13 +55,7 @@ export function tokenise(label) {
     else if (word)
       tokens.push({ kind: "word", key: stem(fold(word)), spelling: word.toLowerCase(), ...place });
     else if ("&+/".includes(mark)) tokens.push({ kind: "word", key: mark === "/" ? "or" : "and", ...place });
-    else
-      tokens.push({
-        kind:
-          mark === "..."
-            ? "ellipsis"
-            : (MARKS.find(([, marks]) => marks.includes(mark.trim() || mark))?.[0] ?? "comma"),
-      });
+    else tokens.push({ kind: MARK_KINDS.get(mark) ?? "comma" });
   }
   return { text, tokens };
 }

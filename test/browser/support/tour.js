@@ -70,11 +70,13 @@ export async function tour(app, look) {
 
   await app.tab("Check a label");
   await at("label", app.button("Try an example"));
-  await app.checkLabel("Rice flour, casein, onion powder (1%), spices, zorblax, salt. May contain peanuts.");
+  await app.checkLabel(
+    "Rice flour, milk fat, onion powder (1%), spices, zorblax, salt. May contain peanuts.",
+  );
   await at("label-result", app.text("fructans"));
   await visit(
     "ingredient",
-    app.group("Flagged ingredients").getByRole("button", { name: "Casein" }),
+    app.group("Flagged ingredients").getByRole("button", { name: "Milk fat" }),
     app.text("Label ingredient"),
   );
 
