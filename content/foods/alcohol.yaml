@@ -1022,6 +1022,8 @@ Federweisser:
   like: sweet white wine
   also: [Sturm, Sauser]
   rows: { bls: P289000 }
+  estimates:
+    fructose: 2 Yeast uses up glucose first, so part-fermented grape juice is often left with an excess of fructose.
 alcohol-free wheat beer:
   id: 25104
   like: alcohol-free beer
@@ -1029,3 +1031,5 @@ alcohol-free wheat beer:
   wiki: Low-alcohol beer
   is: [wheat, barley, yeast]
   rows: { bls: P151110 }
+  estimates:
+    fructans: 2 Fermentation is often stopped early, which leaves more of the wheat's fructans, and they add up over a tall glass.

@@ -870,6 +870,7 @@ onion bread:
   often: { vegetable oil: 2, barley malt: 0.5 }
   rows: { bls: B255500 }
   risks:
+    dairy: Some loaves are made with milk or topped with cheese.
     soy: Packaged loaves and rolls often hold a little soya flour.
   tips:
     fructans: The onion is baked through the dough, so it cannot be picked out.
@@ -888,12 +889,11 @@ protein bread:
 
 buckwheat bread:
   id: 7082
-  also: [gluten-free buckwheat bread]
   portion: 70 g, 2 slices
   wiki: Buckwheat
   roles: sliced bread
-  made: { water: 44, buckwheat flour: 32, rice flour: 10, cornflour: 9, rapeseed oil: 2, psyllium husk: 1.5, yeast: 1.2, salt: 1.1 }
-  often: { sunflower seeds: 4 }
+  made: { water: 44, buckwheat flour: 35, rice flour: 15, rapeseed oil: 2, psyllium husk: 1.5, yeast: 1.2, salt: 1.1 }
+  often: { sunflower seeds: 4, cornflour: 9, potato starch: 9 }
   rows: { bls: B8A3000 }
   risks:
     gluten wheat: Unless it is sold as gluten-free, it is often mixed with wheat flour.
@@ -906,7 +906,11 @@ gluten-free crispbread:
   wiki: Crispbread
   roles: cracker
   made: { rice flour: 55, maize flour: 42, sugar: 2, salt: 1 }
+  often: { potato starch: 10 }
   rows: { bls: B6A6000 }
+  risks:
+    soy: Some brands add soya flour or soya lecithin.
+    sesame: Seeded kinds often hold sesame.
 
 crackerbread:
   id: 7084

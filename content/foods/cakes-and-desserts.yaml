@@ -1723,7 +1723,7 @@ cherry crumble cake:
   wiki: Streuselkuchen
   roles: cake
   made: { sour cherry: 38, wheat flour: 30, butter: 17, sugar: 16, egg: 3 }
-  often: { cornflour: 1.5, ground almonds: 3 }
+  often: { cornflour: 1.5, ground almonds: 3, yeast: 0.8 }
   rows: { bls: D1A2100 }
   risks:
     treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
@@ -1801,7 +1801,7 @@ Gugelhupf:
   portion: 70 g, 1 slice
   roles: cake
   made: { wheat flour: 42, milk: 18, butter: 14, raisins: 11, egg: 10, sugar: 9, yeast: 1.6 }
-  often: { almonds: 3, rum: 1 }
+  often: { almonds: 3, rum: 1, sultanas: 11 }
   rows: { bls: D461400 }
   risks:
     treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
@@ -2004,6 +2004,7 @@ cheese Danish:
   often: { cream cheese: 20, raisins: 3, cornflour: 1 }
   rows: { bls: D7A7500 }
   risks:
+    soy: Packaged pastries often hold soya lecithin or soya flour.
     treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
 
 Franzbrötchen:
@@ -2022,7 +2023,7 @@ currant bun:
   portion: 65 g, 1 bun
   roles: sweet breakfast
   made: { wheat flour: 49, milk: 26, raisins: 14, butter: 7, sugar: 6, yeast: 1.8, salt: 0.6 }
-  often: { egg: 4, currants: 10 }
+  often: { egg: 4, currants: 10, sultanas: 10 }
   rows: { bls: D7A5500 }
   risks:
     soy: Packaged loaves and rolls often hold a little soya flour.
@@ -2068,6 +2069,7 @@ cruller:
   estimates:
     fructans: 1 A portion holds enough wheat flour to sit at about the limit for fructans.
   risks:
+    soy: Shop versions often hold a little soya flour or soya lecithin.
     treeNuts: Bakeries handle tree nuts, and most shop versions carry a warning for them.
 
 Buchteln:
@@ -2124,8 +2126,10 @@ apricot dumplings:
   wiki: Marillenknödel
   roles: hot pudding
   made: { apricot: 38, quark: 29, wheat flour: 13, butter: 6, egg: 6, breadcrumbs: 5, sugar: 4 }
-  often: { semolina: 5 }
+  often: { semolina: 5, peeled potato: 35 }
   rows: { bls: Y881743 }
+  tips:
+    nightshades: The dough is made from quark or from potato, so ask which.
 
 Topfenknödel:
   id: 22208
@@ -2179,6 +2183,8 @@ blueberry pancake:
   made: { milk: 35, wheat flour: 23, blueberry: 22, egg: 14, sugar: 5, butter: 4, baking powder: 0.8 }
   often: { buttermilk: 20 }
   rows: { bls: Y891142 }
+  ignore:
+    bls fructose: It is worked out from a blueberry figure that the Danish table and FODMAP testing both contradict.
 
 apple fritter:
   id: 22213
@@ -2208,7 +2214,7 @@ rote Grütze:
   wiki: Rødgrød
   roles: creamy dessert
   made: { water: 25, redcurrant: 22, raspberry: 20, sour cherry: 18, sugar: 12, cornflour: 3 }
-  often: { strawberry: 12, blackberry: 8, red wine: 5 }
+  often: { strawberry: 12, blackberry: 8, red wine: 5, potato starch: 3 }
   rows: { bls: Y855053 }
   tips:
     sorbitol: Most of the sorbitol comes from cherries, so leave them out at home.
@@ -2220,7 +2226,6 @@ kissel:
   roles: creamy dessert
   made: { water: 52, cherry juice: 20, blackcurrant juice: 14, sugar: 10, potato starch: 4 }
   often: { cornflour: 4, cranberry: 10 }
-  rows: { bls: Y855043 }
 
 Bavarian cream:
   id: 22217
@@ -2279,7 +2284,6 @@ baked Alaska:
   roles: frozen dessert
   made: { ice cream: 55, sponge cake: 18, sugar: 15, egg white: 12 }
   often: { rum: 1.5, raspberry jam: 5 }
-  rows: { bls: Y999242 }
 
 semifreddo:
   id: 22223
@@ -2289,6 +2293,8 @@ semifreddo:
   made: { cream: 58, egg: 14, egg yolk: 10, sugar: 18, vanilla extract: 0.4 }
   often: { almonds: 4, honey: 3 }
   rows: { bls: Y991240 }
+  risks:
+    gluten wheat: It is often layered with sponge or crushed biscuits.
   tips:
     egg: The egg is raw or only lightly heated.
 

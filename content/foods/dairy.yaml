@@ -605,7 +605,7 @@ strawberry milk:
 
 hazelnut yoghurt:
   id: 10054
-  also: [nut yoghurt, hazelnut yogurt]
+  also: [hazelnut yogurt]
   portion: 125 g, 1 pot
   wiki: Yogurt
   roles: yoghurt

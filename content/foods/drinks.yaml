@@ -471,7 +471,7 @@ mandarin juice:
     fructose: 2 Figures for mandarin and clementine juice range from no excess fructose to a lot, and a glass holds several fruits.
 apple juice:
   id: 24043
-  also: [cloudy apple juice, pressed apple juice, sparkling apple juice]
+  also: [cloudy apple juice, pressed apple juice, sparkling apple juice, Apfelschorle, apple spritzer]
   portion: 250 g, 1 glass
   roles: juice
   is: plant
@@ -1421,15 +1421,6 @@ soya latte:
   made: { soya milk: 85, espresso: 15 }
   risks:
     dairy: Cafés often use one jug or steam wand for dairy and plant milks.
-Apfelschorle:
-  id: 24127
-  also: [apple spritzer]
-  portion: 330 g, 1 bottle
-  roles: soft drink
-  made: { apple juice: 55, sparkling water: 45 }
-  rows: { bls: N256000 }
-  tips:
-    fructose sorbitol: About half of it is apple juice, so a bottle still brings plenty of both.
 Spezi:
   id: 24128
   also: [cola mix, Mezzo Mix]
@@ -1462,3 +1453,6 @@ plum juice:
   like: cherry juice
   wiki: Plum
   rows: { bls: F220600 }
+  estimates:
+    fructans: 1 Some plums hold fructans, which dissolve into the juice.
+    histamine: 1 Plums hold little histamine, but some advice lists name them for other amines.

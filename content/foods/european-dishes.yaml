@@ -1254,8 +1254,8 @@ Tafelspitz:
   id: 27145
   portion: 280 g, 1 serving
   roles: roast or grill
-  made: { beef: 60, beef stock: 28, milk: 10, horseradish: 3, butter: 2, wheat flour: 2 }
-  often: { apple: 8, cream: 5, carrot: 6, leek: 4 }
+  made: { beef: 60, beef stock: 28, milk: 10, horseradish: 3, butter: 2 }
+  often: { apple: 8, cream: 5, carrot: 6, leek: 4, wheat flour: 2 }
   rows: { bls: Y181132 }
 Jägerschnitzel:
   id: 27146
@@ -1283,7 +1283,10 @@ Zürcher Geschnetzeltes:
   portion: 260 g, 1 serving
   roles: stew
   made: { veal: 46, mushroom: 18, cream: 17, beef stock: 10, white wine: 8, onion: 6, butter: 3, wheat flour: 1.5 }
+  often: { pork: 46 }
   rows: { bls: Y242013 }
+  tips:
+    pork: Cheaper versions use pork in place of veal, so ask.
 blanquette de veau:
   id: 27149
   also: [veal fricassee, veal blanquette]
@@ -1375,7 +1378,6 @@ liver and onions:
     gluten wheat: The liver is usually floured before frying, so ask for it plain.
 Labskaus:
   id: 27159
-  also: [lobscouse]
   portion: 350 g, 1 plate
   roles: stew
   made: { peeled potato: 48, corned beef: 26, pickled beetroot: 11, onion: 8, gherkin: 6, butter: 2 }
@@ -1395,9 +1397,8 @@ hutspot:
   id: 27161
   portion: 400 g, 1 plate
   roles: stew
-  made: { peeled potato: 40, carrot: 28, onion: 15, kielbasa: 15, butter: 2 }
-  often: { milk: 5, beef: 12 }
-  rows: { bls: X469343 }
+  made: { peeled potato: 47, carrot: 33, onion: 18, butter: 2 }
+  often: { milk: 5, beef: 12, kielbasa: 15 }
 chickpea stew:
   id: 27162
   portion: 350 g, 1 large bowl
@@ -1450,7 +1451,7 @@ pirozhki:
   portion: 140 g, 2 buns
   roles: handheld meal
   made: { wheat flour: 37, mixed mince: 30, milk: 17, onion: 9, butter: 7, egg: 6, yeast: 1.1, salt: 0.9 }
-  often: { sour cream: 4 }
+  often: { sour cream: 4, peeled potato: 30 }
   rows: { bls: X9A3080 }
 toast Hawaii:
   id: 27168
@@ -1559,7 +1560,7 @@ anchovy pizza:
   rows: { bls: X912363 }
 pizza quattro stagioni:
   id: 27180
-  also: [four seasons pizza, pizza capricciosa]
+  also: [four seasons pizza]
   portion: 320 g, 1 small pizza
   roles: pizza
   made: { pizza: 73, ham: 8, mushroom: 8, artichoke hearts: 8, black olives: 3 }
@@ -1596,7 +1597,7 @@ courgette fritters:
   wiki: Mücver
   roles: small bite
   made: { courgette: 66, egg: 13, wheat flour: 12, feta: 9, olive oil: 6, spring onion: 5, dill: 0.6 }
-  often: { garlic: 0.5 }
+  often: { garlic: 0.5, breadcrumbs: 6 }
   rows: { bls: X503053 }
 lecsó:
   id: 27185

@@ -977,3 +977,5 @@ lentil burger:
   made: { lentils: 62, onion: 10, carrot: 9, oats: 8, breadcrumbs: 6, vegetable oil: 5, garlic: 0.6, cumin: 0.3 }
   often: { egg: 5, tomato paste: 2, soy sauce: 1, mustard: 1 }
   rows: { bls: X5A1050 }
+  estimates:
+    galactans: 2 A patty holds more lentils than the small serving that tests low in galactans.

@@ -1775,7 +1775,7 @@ fruit compote:
   wiki: Compote
   roles: [stewing fruit, canned fruit]
   made: { apple: 25, pear: 20, plum: 15, cherry: 12, water: 18, sugar: 10 }
-  often: { apricot: 12, cinnamon: 0.1 }
+  often: { apricot: 12, cinnamon: 0.1, dried apricot: 8 }
   rows: { bls: Y842153 }
   tips:
     sorbitol fructose: Stewing does not remove sorbitol or fructose, and both pass into the syrup.
@@ -1788,6 +1788,8 @@ banana chips:
   made: { green banana: 190, coconut oil: 28, sugar: 14 }
   often: { honey: 2 }
   rows: { bls: F850100 }
+  risks:
+    sulfites: Some brands add sulfites to slow browning.
   tips:
     honey: Some are glazed with honey, so check the label.
 cloudberry:

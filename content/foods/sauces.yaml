@@ -1984,11 +1984,13 @@ lentil Bolognese:
   made: { canned tomato: 45, lentils: 35, onion: 8, carrot: 7, celery: 4, olive oil: 3, tomato paste: 3, garlic: 0.6 }
   often: { red wine: 4, vegetable stock: 12, soy sauce: 1 }
   rows: { bls: X3A6020 }
+  estimates:
+    galactans: 2 The lentils usually simmer in the sauce, so their galactans stay in it.
   tips:
     galactans: Rinsed canned lentils hold fewer galactans than lentils cooked from dry.
 soya Bolognese:
   id: 19194
-  also: [vegan Bolognese, vegetarian Bolognese]
+  also: [vegan Bolognese]
   portion: 180 g, 2 ladles
   wiki: Bolognese sauce
   roles: pasta sauce

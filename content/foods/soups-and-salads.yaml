@@ -803,14 +803,16 @@ blueberry soup:
   made: { water: 58, bilberry: 32, sugar: 8, potato starch: 2 }
   often: { cornflour: 2 }
   rows: { bls: X493343 }
+  ignore:
+    bls fructose: It is worked out from a blueberry figure that the Danish table and FODMAP testing both contradict.
 cold cherry soup:
   id: 26090
   also: [meggyleves, sour cherry soup]
   portion: 250 g, 1 bowl
   wiki: Sour cherry soup
   roles: soup
-  made: { water: 50, sour cherry: 39, sugar: 9, cornflour: 2, cinnamon: 0.1 }
-  often: { sour cream: 12, wheat flour: 1.5, red wine: 5 }
+  made: { water: 50, sour cherry: 39, sugar: 9, cinnamon: 0.1 }
+  often: { sour cream: 12, wheat flour: 1.5, red wine: 5, cornflour: 2 }
   rows: { bls: X492143 }
 chickpea salad:
   id: 26091
@@ -871,6 +873,5 @@ glass noodle salad:
   roles: main salad
   made: { glass noodles: 46, chicken: 18, carrot: 10, tomato: 8, red onion: 6, lime juice: 4, fish sauce: 3, vegetable oil: 2, sugar: 1.5, red chilli: 0.6, garlic: 0.5 }
   often: { prawns: 10, pork mince: 12, peanuts: 3, celery: 3, soy sauce: 2, sesame oil: 1 }
-  rows: { bls: X1A3000 }
   tips:
     peanuts crustaceans: Ask about peanuts and dried shrimp, which are often tossed in at the end.

@@ -1130,9 +1130,8 @@ pâte de fruits:
   id: 23103
   portion: 30 g, 3 pieces
   roles: sweets
-  made: { sugar: 58, glucose syrup: 22, apple sauce: 18, pectin: 1.5, citric acid: 0.7 }
-  often: { food colouring: 0.05, gelatine: 1 }
-  rows: { bls: S440000 }
+  made: { sugar: 52, apple sauce: 45, glucose syrup: 12, pectin: 1.5, citric acid: 0.7 }
+  often: { food colouring: 0.05, gelatine: 1, raspberry: 45, apricot: 45 }
   tips:
     meat pork beef: Most are set with pectin, but check the label for gelatine.
 
@@ -1209,7 +1208,6 @@ cheese straws:
   roles: savoury snack
   made: { puff pastry: 76, Emmental: 26, egg: 4 }
   often: { Cheddar: 15, paprika: 0.3, mustard powder: 0.3 }
-  rows: { bls: Y780743 }
 
 cheese biscuits:
   id: 23111
@@ -1218,5 +1216,5 @@ cheese biscuits:
   wiki: Cheese cracker
   roles: savoury snack
   made: { wheat flour: 47, butter: 28, Cheddar: 28, salt: 0.8 }
-  often: { egg yolk: 4, paprika: 0.3, yeast extract: 0.4, mustard powder: 0.2, soya lecithin: 0.2 }
+  often: { egg yolk: 4, paprika: 0.3, yeast extract: 0.4, mustard powder: 0.2, soya lecithin: 0.2, yeast: 0.5 }
   rows: { bls: D736100 }

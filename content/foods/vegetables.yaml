@@ -945,7 +945,7 @@ yacón:
     fructose: 3 Yacón sweetens in storage as its fructans break down to free fructose.
 globe artichoke:
   id: 2096
-  also: [artichoke, alcachofa]
+  also: [artichoke, alcachofa, cardoon]
   portion: 120 g, 1 medium artichoke
   wiki: Artichoke
   roles: mediterranean vegetable
@@ -2217,8 +2217,3 @@ chicory root:
     oxalate nickel: 1 Roots of the daisy family hold some oxalate and nickel.
   tips:
     fructans: It mostly turns up in herbal teas, coffee substitutes and high-fibre bars, so read the label.
-cardoon:
-  id: 2208
-  like: globe artichoke
-  portion: 100 g, 1 stalk
-  rows: { bls: G414100 }
