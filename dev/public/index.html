@@ -17,6 +17,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its size, as on a phone. With none, a long list would draw every row. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

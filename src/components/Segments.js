@@ -31,5 +31,5 @@ export default function Segments({ label, values, wording, value, onChange }) {
 const useStyles = themed((palette) => ({
   track: { borderRadius: radius.md, backgroundColor: palette.card },
   // The line height brings Paper's fixed padding up to a 44-point target.
-  label: { ...typeScale.strong, fontSize: 14, lineHeight: 26, marginHorizontal: -12 },
+  label: { ...typeScale.strong, fontSize: 14, lineHeight: 26 },
 }));

@@ -165,3 +165,16 @@ test("a second tab says why it cannot open, and works once the first is closed",
     await expect(second.getByRole("textbox", { name: "Search foods" })).toBeVisible();
   }).toPass();
 });
+
+test("the list keeps its place under a food's page, and still draws only a screenful", async ({ app }) => {
+  await app.onboard();
+  await foodRows(app).first().hover();
+  await app.page.mouse.wheel(0, 20000);
+  await expect(app.row("Açaí")).toBeHidden();
+  await app.page.waitForTimeout(500);
+  const opened = app.button(await foodRows(app).first().getAttribute("aria-label"));
+  await opened.click();
+  await app.back();
+  await expect(opened).toBeInViewport();
+  expect(await foodRows(app).count()).toBeLessThan(80);
+});

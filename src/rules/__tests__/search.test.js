@@ -25,6 +25,7 @@ test.each([
   ["egg", "Egg"],
   ["juice apple", "Apple juice"],
   ["water melon", "Watermelon"],
+  ["cous cous", "Couscous"],
   ["peanutbutter", "Peanut butter"],
   ["lactose free milk", "Lactose-free milk"],
   ["tinned tuna", "Canned tuna"],

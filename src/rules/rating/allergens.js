@@ -3,12 +3,12 @@ import { OFTEN_RATING } from "./mixture.js";
 
 const MOST_NAMED = 3;
 
-function madeWith(lead, parts, noun, link) {
+function madeWith(lead, parts, noun, kind) {
   const phrases = parts.slice(0, MOST_NAMED).map(({ food }) => food.phrase);
-  const isPlain = link === "contains" && phrases.every((phrase) => phrase.includes(noun));
-  const verb = phrases.length > 1 ? link.slice(0, -1) : link;
+  const isPlain = kind === "source" && phrases.every((phrase) => phrase.includes(noun));
+  const role = phrases.length > 1 ? `${kind}s` : `a ${kind}`;
   return {
-    comment: `${lead} with ${listInWords(phrases)}${isPlain ? "" : `, which ${verb} ${noun}`}.`,
+    comment: `${lead} with ${listInWords(phrases)}${isPlain ? "" : `, ${role} of ${noun}`}.`,
     blame: phrases[0],
   };
 }
@@ -21,14 +21,14 @@ function findAllergen(profileId, { origins, parts, risks, madeOf }) {
   const origin = origins.find(({ allergens }) => allergens.includes(profileId));
   if (origin) return { rating: 3, comment: origin.comment };
   const routes = [
-    [3, rated(3, false), "Made", "contains"],
-    [OFTEN_RATING, rated(3, true), "Often made", "contains"],
-    [OFTEN_RATING, rated(OFTEN_RATING, false), "Made", "often contains"],
-    [OFTEN_RATING, rated(OFTEN_RATING, true), "Often made", "often contains"],
+    [3, rated(3, false), "Made", "source"],
+    [OFTEN_RATING, rated(3, true), "Often made", "source"],
+    [OFTEN_RATING, rated(OFTEN_RATING, false), "Made", "common source"],
+    [OFTEN_RATING, rated(OFTEN_RATING, true), "Often made", "common source"],
   ];
-  const [rating, culprits, lead, link] = routes.find(([, found]) => found.length > 0) ?? [];
+  const [rating, culprits, lead, kind] = routes.find(([, found]) => found.length > 0) ?? [];
   if (rating !== 3 && risks[profileId]) return { rating: OFTEN_RATING, comment: risks[profileId] };
-  if (rating) return { rating, ...madeWith(lead, culprits, noun, link) };
+  if (rating) return { rating, ...madeWith(lead, culprits, noun, kind) };
 
   const isStated = origins.length + parts.length > 0 && parts.every(({ food }) => food.ratings[profileId]);
   if (!isStated) return undefined;

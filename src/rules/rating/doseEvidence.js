@@ -19,7 +19,11 @@ function byFigure(id, { figures, portionGrams: grams }, band) {
   const value = figures[nutrientOf(id)];
   if (!value) return undefined;
   const measured = measure(id, value, grams, band);
-  return { rating: measured.step, basis: "figures", comment: describeLoad(id, { value, measured, grams }) };
+  const isSugarFree = id === "fructose" && figures.fructose && upperEnd(figures.fructose) === 0;
+  const comment = isSugarFree
+    ? "Published figures show next to no fructose in it."
+    : describeLoad(id, { value, measured, grams });
+  return { rating: measured.step, basis: "figures", comment };
 }
 
 function byBlend(id, { parts, portionGrams: grams, madeOf }, band) {

@@ -48,7 +48,7 @@ export function fodmapVerdict({ rating, parts }, facts, verdicts, holdsNoMilk) {
     .sort((a, b) => overLimit(b) - overLimit(a));
   const verdict = verdicts[decider.id] ?? jointVerdict(decider, facts, verdicts);
   const raised = FODMAP_PARTS.filter((id) => verdicts[id]?.rating > 0);
-  const isNamed = raised.every((id) => verdict.comment.includes(triggerNoun(id)));
+  const isNamed = raised.every((id) => verdict.comment.includes(id));
   return {
     ...verdict,
     rating,

@@ -21,7 +21,7 @@ function readName(text, stems) {
   const words = wordsOf(text);
   for (const word of words) if (!stems.has(word)) stems.set(word, stem(word));
   const nameStems = words.map((word) => stems.get(word));
-  return { text, words, stems: nameStems, key: nameStems.join("") };
+  return { text, words, stems: nameStems, key: nameStems.join(""), joined: words.join("") };
 }
 
 function startsAtWord(name, key) {
@@ -37,7 +37,8 @@ const holdsWord = (name, query, index) =>
   name.stems.includes(query.stems[index]) || name.words.some((word) => word.startsWith(query.words[index]));
 
 function tierOf(name, query) {
-  if (name.key === query.key) return TIER.exact + (name.words[0] === query.words[0] ? 0 : 1);
+  if (name.key === query.key || name.joined === query.joined)
+    return TIER.exact + (name.words[0] === query.words[0] ? 0 : 1);
   if (query.stems.every((part) => name.stems.includes(part))) {
     if (name.stems.length <= query.stems.length) return TIER.exact + SYNONYM_COST * 2;
     // "Duck egg" is an egg, and "egg noodles" are not.

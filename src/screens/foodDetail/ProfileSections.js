@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import Card from "../../components/Card.js";
 import RowGroup from "../../components/RowGroup.js";
@@ -15,6 +15,7 @@ import ProfileCard from "./ProfileCard.js";
 import useOverrides from "./useOverrides.js";
 import ValueTable from "./ValueTable.js";
 
+const CARDS_ON_FIRST_SCREEN = 3;
 const VALUE_GROUPS = ["fodmap", "histamine", "other"];
 
 /** The amount that values refer to, and then each active profile, worst first. */
@@ -25,6 +26,8 @@ export default function ProfileSections({ food, overallGrams }) {
   const overrides = useOverrides(food);
   const [unit, setUnit] = useState(useApp((state) => state.settings.unit));
   const [typed, setTyped] = useState(null);
+  // With many profiles, the cards below the first screen are drawn a moment later.
+  const isWhole = useDeferredValue(true, false);
 
   const tried = typed === null ? {} : parseGrams(typed);
   const grams = tried.grams ?? (unit === "portion" ? food.portionGrams : 100);
@@ -62,7 +65,7 @@ export default function ProfileSections({ food, overallGrams }) {
           onType={setTyped}
         />
       )}
-      {carded.map((profile) => (
+      {carded.slice(0, isWhole ? undefined : CARDS_ON_FIRST_SCREEN).map((profile) => (
         <ProfileCard
           key={profile.id}
           food={food}
@@ -72,7 +75,8 @@ export default function ProfileSections({ food, overallGrams }) {
           overallGrams={overallGrams}
         />
       ))}
-      {compactGroup(t("food.absentAllergens"), absentAllergens)}
+      {(isWhole || carded.length < CARDS_ON_FIRST_SCREEN) &&
+        compactGroup(t("food.absentAllergens"), absentAllergens)}
       {hasTables &&
         active.length === 0 &&
         VALUE_GROUPS.map((group) => (
