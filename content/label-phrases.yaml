@@ -25,6 +25,11 @@ joiner: [and, or, nor, with, plus, and/or]
 freeFrom: [free from, free of, does not contain, do not contain, contains no, made without]
 without: [no, without]
 free: [free]
+# These undo a claim that follows them: "not gluten-free".
+negation: [not, cannot, can't, isn't, unable]
+
+# With salt, a main ingredient of these kinds may be sauerkraut, cheese or dried ham, which no list shows.
+ripening: [cabbage, cucumber, radish, milk, pork, beef, duck, venison, cod, soybean, chilli]
 
 # Words that change no rating. None may stand for an ingredient on its own.
 filler: [
@@ -92,7 +97,8 @@ filler: [
   hardwood, wood,
   # Allergen advice that names no allergen of this product
   for allergens, for allergen information, for allergy advice,
-  for allergens including cereals containing gluten, other allergens including, see ingredients,
+  for allergens including cereals containing gluten, for allergens including gluten,
+  other allergens including, see ingredients,
   see ingredient list, see ingredients in bold, see highlighted ingredients, see underlined ingredients,
   see capitalised ingredients, see the ingredients, ingredients in bold, allergens in bold, allergens are, see, bold, capitals,
   highlighted, underlined, listed, shown, marked, indicated, above, below, allergy, allergic, intolerance, sufferers, people,
@@ -220,6 +226,10 @@ vague:
     profiles: [fodmap, fructose, fructans, galactans, gluten, wheat, corn, soy, nightshades, oxalate]
   - words: [fat, trans fat, saturated fat, fat powder]
     profiles: [dairy, soy, meat, pork, beef, salicylate]
+  - words: [chicory]
+    profiles: [fodmap, fructans, salicylate, oxalate]
+  - words: [yoghurt cultures]
+    profiles: [dairy]
   - words: [syrup, nectar]
     profiles: [fodmap, fructose, sorbitol, fructans, corn, wheat, gluten, salicylate]
   - words: [creamy, creamed, creamer, creme, whitener, buttery, milky, artificial butter flavour, artificial butter flavouring, vegan butter flavour]

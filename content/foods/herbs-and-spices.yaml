@@ -8,7 +8,7 @@ salt:
   rows: { bls: R111000, frida: 417, nickel: [salt-sea, salt-iodized] }
 black pepper:
   id: 18002
-  also: [peppercorns, ground black pepper, black peppercorns, green peppercorns, cracked pepper, kali mirch, ground pepper]
+  also: [pepper, peppercorns, ground black pepper, black peppercorns, green peppercorns, cracked pepper, kali mirch, ground pepper]
   portion: 0.5 g, a quarter of a teaspoon
   roles: [heat, savoury spice]
   is: plant

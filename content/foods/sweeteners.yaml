@@ -216,7 +216,7 @@ sorghum syrup:
     salicylate: 1 It is unrefined like molasses, which is in the moderate salicylate group.
 dextrose:
   id: 20020
-  also: [glucose, glucose powder, dextrose monohydrate, corn sugar]
+  also: [glucose, glucose powder, dextrose monohydrate]
   portion: 12 g, 1 tablespoon
   wiki: Glucose
   roles: sugar

@@ -1218,3 +1218,14 @@ cheese biscuits:
   made: { wheat flour: 47, butter: 28, Cheddar: 28, salt: 0.8 }
   often: { egg yolk: 4, paprika: 0.3, yeast extract: 0.4, mustard powder: 0.2, soya lecithin: 0.2, yeast: 0.5 }
   rows: { bls: D736100 }
+
+rice crackers:
+  id: 23112
+  also: [senbei, arare, Japanese rice crackers]
+  portion: 30 g, 1 large handful
+  wiki: Rice cracker
+  roles: [savoury snack, cracker]
+  made: { rice flour: 90, sunflower oil: 3, sugar: 3, salt: 1.5 }
+  often: { soy sauce: 7, sesame seeds: 2, nori: 1 }
+  tips:
+    gluten wheat soy: The brown glaze is usually soy sauce. Plain salted kinds are often just rice, oil and salt.

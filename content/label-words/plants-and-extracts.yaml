@@ -12,11 +12,6 @@ cacao:
   also: [cacao mass, cacao liquor, cocoa paste, cacao beans, cacao solids, cocoa extract, cocoa fibre, cocoa shells]
   like: cocoa mass
   portion: 10 g, in a serving
-pepper:
-  like: black pepper
-  portion: 0.3 g, in a serving
-  risks:
-    nightshades: On a label this can mean peppercorns, or sweet or hot peppers, which are nightshades.
 seeds:
   also: [seed butter, seed flour, oilseeds]
   like: sunflower seeds

@@ -216,3 +216,7 @@ locust bean:
   also: [carob bean, carob seed]
   like: locust bean gum
   portion: 1 g, in a serving
+corn sugar:
+  like: dextrose
+  is: corn
+  risks: {}

@@ -1,5 +1,6 @@
 import path from "node:path";
 import { DOSE_PROFILES } from "../../src/rules/profiles.js";
+import { LEVEL_WORDS } from "../../src/rules/rating/doseComments.js";
 import { doseLevels } from "../../src/rules/rating/doseLevels.js";
 import { rateFood } from "../../src/rules/rating/rateFood.js";
 import { upperEnd } from "../../src/rules/values.js";
@@ -8,7 +9,6 @@ import { chooseFigures } from "./figures.js";
 
 // Rows and tips describe one food in one state, so a variant takes neither.
 const INHERITED = ["portion", "wiki", "roles", "is", "made", "often", "risks", "family", "traits"];
-const LEVEL_WORDS = ["low", "moderate", "high", "very high"];
 const MOST_LACTOSE_WITHOUT_MILK = 0.2;
 const LEAST_TOTAL_SHARE = 80;
 

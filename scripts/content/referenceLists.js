@@ -55,7 +55,7 @@ const each = (kinds, schema) => Object.fromEntries(kinds.map((kind) => [kind, sc
 
 const phrasesSchema = z
   .object({
-    ...each(["heading", "contains", "traces", "lessThan", "joiner", "freeFrom", "without", "free", "filler"], wordList),
+    ...each(["heading", "contains", "traces", "lessThan", "joiner", "freeFrom", "without", "free", "negation", "ripening", "filler"], wordList),
     ...each(["claim", "allergenWord", "vague", "class"], wordGroups),
   })
   .strict()

@@ -36,9 +36,9 @@ export async function scoreLabels(file) {
     .trim()
     .split("\n")
     .map((json, index) => {
-      const { lang, ingredients_text: text, allergens } = JSON.parse(json);
+      const { lang, ingredients_text: text, allergens, traces: traceTags = [] } = JSON.parse(json);
       const declared = allergens.flatMap((tag) => PROFILES[tag] ?? []);
-      const traces = (JSON.parse(json).traces ?? []).flatMap((tag) => PROFILES[tag] ?? []);
+      const traces = traceTags.flatMap((tag) => PROFILES[tag] ?? []);
       return { line: index + 1, lang, declared, traces, result: checkLabel(text, { lexicon, profileIds }) };
     });
   const english = labels.filter(({ lang }) => lang === "en");

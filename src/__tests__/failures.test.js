@@ -63,6 +63,14 @@ test("a failed import changes nothing, and an oversized file is refused unread",
   expect(world.pickedFile.readBytes).not.toHaveBeenCalled();
 });
 
+test("deleting everything twice can still be undone", async () => {
+  const { personal } = await launch(storage, bundle);
+  await press("Settings");
+  for (const name of [/^Delete all/, "Delete", /^Delete all/, "Delete", /^Undo the deletion/])
+    await press(name);
+  expect((await personal.getNote(1)).text).toBe("Years of notes");
+});
+
 test("unreadable settings bring back Onboarding, with notes intact", async () => {
   await storage.keyValues.setItem(SETTINGS_KEY, '{"activeProfileIds":');
   await launch(storage, bundle);

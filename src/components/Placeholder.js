@@ -1,34 +1,18 @@
 import { StyleSheet, View } from "react-native";
 import { space } from "../theme/tokens.js";
-import IconDisc from "./IconDisc.js";
-import Text from "./Text.js";
+import Callout from "./Callout.js";
 
 /** An empty or failed state. Its children are the ways forward. */
-export default function Placeholder({ icon, tone, title, body, level = 2, children }) {
+export default function Placeholder({ children, ...callout }) {
   return (
     <View style={styles.box}>
-      <IconDisc name={icon} tone={tone} size={64} />
-      <Text variant="headline" level={level} centred>
-        {title}
-      </Text>
-      {body && (
-        <Text quiet centred>
-          {body}
-        </Text>
-      )}
+      <Callout {...callout} />
       <View style={styles.actions}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  box: {
-    alignItems: "center",
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: 420,
-    gap: space.sm,
-    padding: space.lg,
-  },
-  actions: { alignSelf: "stretch", gap: space.sm, marginTop: space.sm },
+  box: { alignSelf: "center", width: "100%", maxWidth: 420, gap: space.md, padding: space.lg },
+  actions: { gap: space.sm },
 });

@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Dialog } from "react-native-paper";
 import { radius, space } from "../theme/tokens.js";
 import Button from "./Button.js";
+import Callout from "./Callout.js";
 import ChoicePicker from "./ChoicePicker.js";
-import IconDisc from "./IconDisc.js";
 import Row from "./Row.js";
 import Text from "./Text.js";
 
@@ -37,17 +37,7 @@ export default function QuestionDialog({
   return (
     <Dialog visible onDismiss={cancel} style={styles.dialog}>
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.heading}>
-          <IconDisc name={icon} tone={tone} size={56} />
-          <Text variant="headline" level={2} centred>
-            {title}
-          </Text>
-          {body && (
-            <Text quiet centred>
-              {body}
-            </Text>
-          )}
-        </View>
+        <Callout icon={icon} tone={tone} title={title} body={body} />
         {choices && (
           <ChoicePicker label={title} choices={choices} position={position} onChange={setPosition} />
         )}
@@ -73,7 +63,6 @@ export default function QuestionDialog({
 const styles = StyleSheet.create({
   dialog: { alignSelf: "center", width: "88%", maxWidth: 400, maxHeight: "88%", borderRadius: radius.xl },
   content: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.md },
-  heading: { alignItems: "center", gap: space.sm },
   explained: { gap: space.xs },
   pill: { flexGrow: 1, minWidth: "45%", borderRadius: radius.pill },
 });

@@ -5,7 +5,7 @@ import Text from "./Text.js";
 
 const VARIANTS = { small: "label", medium: "heading", large: "title" };
 
-export const ratingMark = ({ rating, isIncomplete }) => `${rating ?? "–"}${isIncomplete ? "?" : ""}`;
+const ratingMark = ({ rating, isIncomplete }) => `${rating ?? "–"}${isIncomplete ? "?" : ""}`;
 
 export default function RatingBadge({ rating, isIncomplete, scale = "medium" }) {
   const { fill, onFill } = usePalette()[toneOfRating({ rating, isIncomplete })];

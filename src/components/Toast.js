@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useActions, useApp } from "../store/StoreProvider.js";
 import { themed } from "../theme/ThemeProvider.js";
-import { radius, size, space } from "../theme/tokens.js";
+import { radius, space } from "../theme/tokens.js";
 import Fill from "./Fill.js";
 import IconDisc from "./IconDisc.js";
 import Row from "./Row.js";
@@ -18,8 +18,8 @@ export default function Toast() {
   const toast = useApp((state) => state.toast);
   const { dismissToast } = useActions();
   // At the top, where neither the keyboard nor the tab bar can cover it.
-  const top = useSafeAreaInsets().top + size.tabBar;
-  useAnnouncement(toast && `${toast.title}. ${toast.detail ?? ""}`);
+  const top = useSafeAreaInsets().top + space.xs;
+  useAnnouncement(toast && `${toast.title}. ${toast.detail || ""}`);
 
   useEffect(() => {
     const timer = toast && setTimeout(dismissToast, toast.detail ? LONG_MS : SHORT_MS);

@@ -35,7 +35,6 @@ import leaf from "lucide-react-native/icons/leaf";
 import milk from "lucide-react-native/icons/milk";
 import nut from "lucide-react-native/icons/nut";
 import pencil from "lucide-react-native/icons/pencil";
-import pill from "lucide-react-native/icons/pill";
 import pizza from "lucide-react-native/icons/pizza";
 import plus from "lucide-react-native/icons/plus";
 import salad from "lucide-react-native/icons/salad";
@@ -100,7 +99,6 @@ export const ICONS = {
   milk,
   nut,
   pencil,
-  pill,
   pizza,
   plus,
   salad,

@@ -1,9 +1,10 @@
+import { effectiveRating } from "./combinedRating.js";
 import { DOSE_PROFILES, FODMAP_PARTS, isAllergen } from "./profiles.js";
 import { countedValue, doseLevels } from "./rating/doseLevels.js";
 
 export const MOST_GRAMS = 10000;
 
-// Past this many portions, a limit says nothing useful about a meal.
+// Past this many portions, even "not detected" can hide enough to matter.
 const MOST_PORTIONS = 5;
 const STEPS_PER_GRAM = 10;
 const FRACTIONS = [
@@ -62,7 +63,7 @@ function mostGramsKnown(food, profileId) {
     const value = countedValue(food, id);
     return value ? value.qualifier !== "atLeast" : id === "lactose" && food.ratings.dairy?.rating === 0;
   };
-  return parts.every(isMeasured) ? Infinity : food.portionGrams;
+  return parts.every(isMeasured) ? food.portionGrams * MOST_PORTIONS : food.portionGrams;
 }
 
 /** The rating of another amount, or null when the rating does not follow the amount. */
@@ -72,12 +73,24 @@ export function ratingAt(food, profileId, grams) {
   return { rating, isIncomplete: rating < 2 && grams > mostGramsKnown(food, profileId) };
 }
 
+/** The worst rating of another amount. What does not follow the amount keeps its rating for the portion. */
+export function combinedRatingAt(food, profileIds, overrides, grams) {
+  const ratings = profileIds.map((id) => {
+    const followed = overrides?.[id] === undefined && ratingAt(food, id, grams);
+    const rating = effectiveRating(food, id, overrides);
+    return (
+      followed || { rating, isIncomplete: rating === null || (!isAllergen(id) && grams > food.portionGrams) }
+    );
+  });
+  const worst = Math.max(...ratings.map(({ rating }) => rating));
+  return { rating: worst, isIncomplete: worst < 2 && ratings.some(({ isIncomplete }) => isIncomplete) };
+}
+
 /** The last weights that rate 0, 1 and 2, or null when no amount can be offered or none is needed. */
 export function amountBands(food, profileId) {
   if (!followsAmount(food, profileId)) return null;
   const lowEdge = mostGramsRated(0, food, profileId);
-  if (lowEdge === 0 || lowEdge > Math.min(food.portionGrams * MOST_PORTIONS, mostGramsKnown(food, profileId)))
-    return null;
+  if (lowEdge === 0 || lowEdge > mostGramsKnown(food, profileId)) return null;
   const edges = [lowEdge, mostGramsRated(1, food, profileId), mostGramsRated(2, food, profileId)];
   // Rounding must not push a portion that rates 0 past its own limit.
   const shownEdges = edges.map((edge) =>
@@ -102,7 +115,7 @@ export function overallAmount(food, profileIds, overrides) {
     const isScaled = overrides?.[id] === undefined && followsAmount(food, id);
     const bands = isScaled && amountBands(food, id);
     if (bands) limits.push(bands.toleratedGrams);
-    else if ((overrides?.[id] ?? food.ratings[id]?.rating) !== 0) return null;
+    else if (effectiveRating(food, id, overrides) !== 0) return null;
     else if (isAllergen(id) && food.ratings[id]?.rating !== 0) return null;
     else if (!isAllergen(id)) cap = Math.min(cap, isScaled ? mostGramsKnown(food, id) : food.portionGrams);
   }

@@ -21,5 +21,10 @@ export function arrangeFoods(matches, { shelf, bestFirst, settings, marks }) {
     }))
     .filter(({ rank }) => !hideUnsuitable || rank < hideThreshold);
   if (bestFirst) shown.sort((a, b) => a.rank - b.rank);
-  return { foods: shown.map(({ food }) => food), hiddenCount: shelved.length - shown.length };
+  const foods = shown.map(({ food }) => food);
+  return {
+    foods,
+    hiddenCount: shelved.length - foods.length,
+    hiddenBestMatch: foods.includes(shelved[0]) ? undefined : shelved[0],
+  };
 }

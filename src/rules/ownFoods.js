@@ -1,17 +1,38 @@
-import { parseGrams } from "./amounts.js";
-import { packRatings } from "./combinedRating.js";
+import { bundledRating, packRatings } from "./combinedRating.js";
+import { isAllergen, PROFILE_IDS } from "./profiles.js";
+import { OFTEN_RATING } from "./rating/mixture.js";
 import { rateFood } from "./rating/rateFood.js";
 
 export const OWN_CATEGORY_ID = 0;
-export const NAME_LIMIT = 80;
-export const MOST_SERVINGS = 100;
-export const MOST_INGREDIENTS = 60;
 
 /** Text, so it never meets a bundled id, and random, so it never meets one from another phone. */
 export const ownFoodId = (uuid) => `own-${uuid.toLowerCase()}`;
 
 export const ingredientIds = (entries) =>
   entries.flatMap(({ definition }) => definition.ingredients?.map(({ foodId }) => foodId) ?? []);
+
+/** An ingredient as its user knows it: an override that is worse than our rating passes on to their recipes. */
+export function withRaisedRatings(food, overrides = {}) {
+  const raised = { ...food, ratings: { ...food.ratings }, evidence: { ...food.evidence } };
+  for (const [id, override] of Object.entries(overrides).filter(
+    ([key, rating]) => rating > (food.ratings[key]?.rating ?? 0),
+  )) {
+    const rating = isAllergen(id) ? Math.max(OFTEN_RATING, override) : override;
+    raised.ratings[id] = {
+      ...food.ratings[id],
+      rating,
+      cause: { phrase: food.phrase, reason: "That follows your own rating." },
+    };
+    raised.evidence[id] = { ...food.evidence[id], carried: rating };
+  }
+  return raised;
+}
+
+/** Overrides that were set before an edit made the food worse, and would now hide that. */
+export const outdatedOverrides = (before, after, overrides = {}) =>
+  PROFILE_IDS.filter(
+    (id) => bundledRating(after, id) > Math.max(overrides[id] ?? 3, bundledRating(before, id)),
+  );
 
 function rateRecipe({ name, servings, ingredients }, catalogueFoods) {
   const totalGrams = ingredients.reduce((sum, { grams }) => sum + grams, 0);
@@ -51,43 +72,3 @@ export function rateOwnFood({ foodId, definition }, catalogueFoods) {
     details,
   };
 }
-
-function recipeProblems({ servings, ingredients }) {
-  const isWhole = /^\d+$/.test(servings.trim()) && Number(servings) >= 1 && Number(servings) <= MOST_SERVINGS;
-  return [
-    ["servings", !isWhole && "servings"],
-    ["ingredients", ingredients.length === 0 && "noIngredients"],
-    ...ingredients.map(({ foodId, grams }) => [foodId, parseGrams(grams).problem]),
-  ];
-}
-
-/** Turns the editor's typed fields into `{ definition }`, or into `{ problems }` by field or ingredient id. */
-export function readDraft(draft) {
-  const { kind, ratings } = draft;
-  const name = draft.name.trim();
-  const nameProblem = name === "" ? "noName" : name.length > NAME_LIMIT && "longName";
-  const problems = [["name", nameProblem], ...(kind === "recipe" ? recipeProblems(draft) : [])].filter(
-    ([, problem]) => problem,
-  );
-  if (problems.length > 0) return { problems: Object.fromEntries(problems) };
-  if (kind === "product") return { definition: { kind, name, ratings } };
-  const ingredients = draft.ingredients.map((ingredient) => ({
-    ...ingredient,
-    grams: parseGrams(ingredient.grams).grams,
-  }));
-  return { definition: { kind, name, servings: Number(draft.servings), ingredients } };
-}
-
-export const draftOf = ({
-  kind = "recipe",
-  name = "",
-  servings = 1,
-  ingredients = [],
-  ratings = {},
-} = {}) => ({
-  kind,
-  name,
-  servings: String(servings),
-  ingredients: ingredients.map((ingredient) => ({ ...ingredient, grams: String(ingredient.grams) })),
-  ratings,
-});

@@ -3,11 +3,20 @@ import { createStore, useStore } from "zustand";
 import { backupSlice } from "./backupSlice.js";
 import { feedbackSlice } from "./feedbackSlice.js";
 import { outsideSlice } from "./outsideSlice.js";
+import { ownFoodsSlice } from "./ownFoodsSlice.js";
 import { personalSlice } from "./personalSlice.js";
 import { referenceSlice } from "./referenceSlice.js";
 import { startupSlice } from "./startupSlice.js";
 
-const SLICES = [startupSlice, feedbackSlice, referenceSlice, personalSlice, backupSlice, outsideSlice];
+const SLICES = [
+  startupSlice,
+  feedbackSlice,
+  referenceSlice,
+  personalSlice,
+  ownFoodsSlice,
+  backupSlice,
+  outsideSlice,
+];
 
 const StoreContext = createContext(null);
 

@@ -28,12 +28,16 @@ export function backupSlice(set, get, { personal, files }) {
     }
   }
 
-  async function showOutcome(name, receipt) {
-    set({ undoable: receipt ? { name, receipt } : null });
+  async function showOutcome(name, detail) {
     // The write has committed by now, so a failed read must not be reported as a failed write.
-    if (!(await get().attempt("reload", get().loadPersonalData))) return;
-    const detail = receipt?.settingsError && i18n.t("backup.settingsNotSaved");
-    get().showToast(i18n.t(`backup.done.${name}`), { detail });
+    if (await get().attempt("reload", get().loadPersonalData))
+      get().showToast(i18n.t(`backup.done.${name}`), { detail });
+  }
+
+  function offerUndo(name, receipt) {
+    // A repeat that changed nothing must not take away the way back from the first time.
+    if (receipt.changes.length > 0 || !get().undoable) set({ undoable: { name, receipt } });
+    return showOutcome(name, receipt.settingsError && i18n.t("backup.settingsNotSaved"));
   }
 
   return {
@@ -55,20 +59,21 @@ export function backupSlice(set, get, { personal, files }) {
         if (!mode) return;
         const showProgress = (progress) => set({ task: { name: "import", progress } });
         showProgress(0);
-        await showOutcome("import", await personal.importAll(mode, preview.backup, showProgress));
+        await offerUndo("import", await personal.importAll(mode, preview.backup, showProgress));
       }),
 
     /** `confirm(counts)` asks the user first. */
     deleteAll: (confirm) =>
       asTask("deleteAll", async () => {
         if (await confirm(countEntries(await personal.exportAll())))
-          await showOutcome("deleteAll", await personal.deleteAll());
+          await offerUndo("deleteAll", await personal.deleteAll());
       }),
 
     undo: () =>
       asTask("undo", async () => {
-        await personal.undo(get().undoable.receipt);
-        await showOutcome("undo");
+        const { keptNewer } = await personal.undo(get().undoable.receipt);
+        set({ undoable: null });
+        await showOutcome("undo", keptNewer > 0 && i18n.t("backup.keptNewer", { count: keptNewer }));
       }),
   };
 }

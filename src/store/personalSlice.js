@@ -1,7 +1,4 @@
-import { ingredientIds, ownFoodId, rateOwnFood } from "../rules/ownFoods.js";
-import { byName } from "../rules/search/words.js";
 import { DEFAULT_SETTINGS, toggled } from "../rules/settings.js";
-import { byId } from "./referenceSlice.js";
 
 function withMember(ids, id, isMember) {
   const next = new Set(ids);
@@ -29,24 +26,16 @@ function overridesByFood(rows) {
 }
 
 /** Every action writes first and changes state after, so a failed write leaves the screen as it was. */
-export function personalSlice(set, get, { personal, newUuid }) {
+export function personalSlice(set, get, { personal }) {
   const save = (write, changeMarks) =>
     get().attempt("save", async () => {
       await write();
       set(({ marks }) => ({ marks: { ...marks, ...changeMarks(marks) } }));
     });
 
-  const saveAndReload = (write) =>
-    get().attempt("save", async () => {
-      await write();
-      await get().loadPersonalData();
-    });
-
   return {
     settings: DEFAULT_SETTINGS,
     marks: null,
-    foods: [],
-    foodsById: new Map(),
 
     async loadPersonalData() {
       // Queued together and shown at once, so that no save can slip in between and be overwritten.
@@ -66,11 +55,7 @@ export function personalSlice(set, get, { personal, newUuid }) {
         },
       });
 
-      const ingredients = await get().loadFoodDetails(ingredientIds(ownFoods));
-      const own = ownFoods.map((entry) => rateOwnFood(entry, ingredients));
-      const bundled = get().catalogue.foods;
-      const foods = own.length > 0 ? [...bundled, ...own].sort(byName) : bundled;
-      set({ foods, foodsById: byId(foods) });
+      await get().showOwnFoods(ownFoods);
     },
 
     saveSettings: (change) =>
@@ -80,14 +65,17 @@ export function personalSlice(set, get, { personal, newUuid }) {
       get().saveSettings(({ activeProfileIds }) => ({ activeProfileIds: toggled(activeProfileIds, id) })),
 
     /** A rating of null resets the override. */
-    setOverride: (foodId, profileId, rating) =>
-      save(
+    async setOverride(foodId, profileId, rating) {
+      const isSaved = await save(
         () =>
           rating === null
             ? personal.resetOverride(foodId, profileId)
             : personal.setOverride(foodId, profileId, rating),
         ({ overrides }) => ({ overrides: withOverride(overrides, foodId, profileId, rating) }),
-      ),
+      );
+      get().rerateRecipesWith(foodId);
+      return isSaved;
+    },
 
     loadNote: async (foodId) => (await personal.getNote(foodId))?.text ?? "",
 
@@ -102,9 +90,5 @@ export function personalSlice(set, get, { personal, newUuid }) {
         () => personal.setStarred(foodId, isStarred),
         ({ starredIds }) => ({ starredIds: withMember(starredIds, foodId, isStarred) }),
       ),
-
-    newOwnFoodId: () => ownFoodId(newUuid()),
-    saveOwnFood: (foodId, definition) => saveAndReload(() => personal.saveOwnFood(foodId, definition)),
-    deleteOwnFood: (foodId) => saveAndReload(() => personal.deleteOwnFood(foodId)),
   };
 }

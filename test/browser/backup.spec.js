@@ -50,20 +50,25 @@ test("replacing 40 notes with an empty backup says so first, and can be undone",
   await expect(app.page.getByRole("progressbar")).toBeHidden();
   expect((await exported(app)).notes).toEqual([]);
   await app.row("Undo the import").click();
-  await expect(app.alert).toContainText("back as it was");
+  await expect(app.alert).toContainText("Undone");
   expect((await exported(app)).notes).toMatchObject(manyEntries(40, awkward).notes);
 });
 
 test("a new phone takes the backup's profiles, stars and own foods", async ({ app }) => {
-  await app.onboard();
-  await app.tap("Settings");
-  await app.pickBackup("test/fixtures/backup-v2.json");
+  await app.launch();
+  await app.pickBackup("test/fixtures/backup-v2.json", "Restore a backup");
   await expect(app.dialog).toContainText("It holds 5 notes, 4 overrides, 2 stars and 2 own foods.");
   await app.answer("Merge");
-  await app.back();
   await expect(app.text("For 2 profiles")).toBeVisible();
   await app.tap("Starred");
   await expect(app.food("Carrot soup")).toHaveAccessibleName(/rating \d.*My foods, starred, has a note/);
+});
+
+test("an import names the backup's profiles that it leaves off", async ({ app }) => {
+  await app.onboard("Histamine");
+  await app.tap("Settings");
+  await app.pickBackup("test/fixtures/backup-v1.json");
+  await expect(app.dialog).toContainText("these from the backup stay off: Fructose.");
 });
 
 test("a damaged file is refused with its cause, and nothing changes", async ({ app }) => {

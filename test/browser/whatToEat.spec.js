@@ -111,3 +111,29 @@ test("a product carries the user's ratings, and a profile left out stays unknown
   await app.back();
   await expect(app.food("zorb bar")).toHaveAccessibleName(/rating 0, Incomplete/);
 });
+
+test("a recipe cannot turn green by a half-added ingredient or by overrides", async ({ app }) => {
+  await app.onboard("Gluten", "Histamine");
+  await app.tap("Add my own food");
+  await app.field("Name").fill("Zorb bake");
+  await app.addIngredient("Oats", "100");
+  await app.field("Add an ingredient").fill("pasta");
+  await app.tap("Save food");
+  await expect(app.text("Tap a match to add this ingredient")).toBeVisible();
+  await app.tap("Clear search");
+  await app.tap("Save food");
+  await app.override("Gluten", "0 · Not a usual ingredient");
+  await app.answer("Lower it");
+
+  await app.tap("Edit my food");
+  await app.addIngredient("Pasta", "300");
+  await app.tap("Save food");
+  await expect(app.heading("Contains gluten")).toBeVisible();
+  await app.back();
+
+  await app.openFood("Oats");
+  await app.override("Histamine", "3 · Not tolerated");
+  await app.back();
+  await app.openFood("Zorb bake");
+  await expect(app.group("Histamine")).toContainText(/^3.*Made with oats. That follows your own rating./);
+});

@@ -60,6 +60,14 @@ test.each([
   ["rice. Not gluten free.", expect.objectContaining({ gluten: expect.any(Number) })],
   ["rice. For allergens, including cereals containing gluten, see ingredients in bold", {}],
   ["rice. May contain allergens, including cereals containing gluten.", { gluten: 2 }],
+  ["No artificial colours or flavours\nWheat flour, sugar, salt", { wheat: 3, gluten: 3 }],
+  ["Free from artificial colours, with real milk", { dairy: 3 }],
+  ["Gluten free\nBarley malt extract, rice, sugar", { gluten: 3 }],
+  ["rice, salt, sugar. Contains:\nSoy\nMilk", { soy: 3, dairy: 3 }],
+  ["- Rice\n- Milk\n- Sugar, salt, water", { dairy: 3 }],
+  ["rice. Not free from sesame", { sesame: 3 }],
+  ["soya¹, eggs², MlLK, celery6%", { soy: 3, egg: 3, dairy: 3, celery: 3 }],
+  ["oats (gluten free), salt", {}],
   ["salt, zorbwheatish", { wheat: 3, gluten: 3 }],
 ])("%j flags %j", (label, flags) => {
   expect(flagsOf(label)).toEqual(flags);
@@ -84,6 +92,9 @@ test.each([
   ["rice, lecithin", ["vague"]],
   ["rice, lecithin (sunflower)", []],
   ["rice, Zucker, 米", ["unrecognised"]],
+  ["rice, ground nuts", ["vague"]],
+  ["breadcrumbs (rice flour, water)", ["vague"]],
+  ["rice, dried whites, salt", ["unrecognised"]],
   ["rice, E9999", ["unrecognised"]],
   ["rice, salt,", ["cutOff"]],
   ["rice, salt and", ["cutOff"]],
@@ -99,9 +110,19 @@ test("a bracket that names an oil's source brings its allergen, but not its FODM
   expect(flagsOf("vegetable oil (canola, soybean)", ["soy", "galactans"])).toEqual({ soy: 3 });
 });
 
+test("a cured food keeps its histamine rating, whatever its bracket lists", () => {
+  expect(flagsOf("salami (pork, salt, dextrose)", ["histamine"])).toEqual({ histamine: 3 });
+});
+
+test("salted cabbage, meat or milk gets no all-clear for histamine", () => {
+  for (const label of ["White cabbage, sea salt.", "Pork leg, salt.", "Milk, salt, rennet."])
+    expect(check(label, ["histamine"]).gaps).toEqual(["ripening"]);
+  expect(check("Rice, salt.", ["histamine"]).gaps).toEqual([]);
+});
+
 test("pepper is the spice, and peppers are nightshades", () => {
   expect(flagsOf("salt, pepper", ["nightshades"])).toEqual({});
-  expect(flagsOf("salt, diced peppers", ["nightshades"])).toEqual({ nightshades: 3 });
+  expect(flagsOf("salt, peppers (12%)", ["nightshades"])).toEqual({ nightshades: 3 });
 });
 
 test("a small amount is noted, and never lowers the verdict", () => {

@@ -92,6 +92,13 @@ test("amounts scale with the share, and estimates drop one step under 2% but nev
   expect(withPart({}, 1)).toBeUndefined();
 });
 
+test("a vegetable judged low for a side portion is unknown by the plateful", () => {
+  const food = single({ isProduce: true, portionGrams: 75, estimates: { fructans: because(0) } });
+  const served = (portionGrams) =>
+    rateFood({ phrase: "dish", portionGrams, parts: [{ food, share: 100 }] }).ratings.fructans?.rating;
+  expect([served(150), served(400)]).toEqual([0, undefined]);
+});
+
 describe("recipes from the catalogue", () => {
   let catalogue;
   beforeAll(async () => {

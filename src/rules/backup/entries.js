@@ -1,7 +1,7 @@
 import { z } from "zod/v3";
 import { MOST_GRAMS } from "../amounts.js";
 import { isNoteTooLong, NOTE_LIMIT } from "../notes.js";
-import { MOST_INGREDIENTS, MOST_SERVINGS, NAME_LIMIT } from "../ownFoods.js";
+import { MOST_INGREDIENTS, MOST_SERVINGS, NAME_LIMIT } from "../ownFoodDraft.js";
 
 const bundledId = z.number().int().positive().safe();
 const ownId = z.string().regex(/^own-[0-9a-f-]{36}$/, "Not a food id");
@@ -11,7 +11,8 @@ const rating = z.number().int().min(0).max(3);
 
 const updatedAt = z
   .string()
-  .datetime({ offset: true, message: "Not a date and time with a time zone" })
+  .transform((time) => time.replace(" ", "T"))
+  .pipe(z.string().datetime({ offset: true, message: "Not a date and time with a time zone" }))
   .pipe(z.coerce.date().min(new Date(0)).max(new Date("9999")))
   .transform((date) => date.toISOString());
 
@@ -27,8 +28,12 @@ const ingredient = z.object({
 });
 const name = z.string().trim().min(1).max(NAME_LIMIT);
 
+const ratings = z
+  .record(profileId, rating)
+  .transform((record) => Object.fromEntries(Object.entries(record).sort()));
+
 const definition = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("product"), name, ratings: z.record(profileId, rating) }),
+  z.object({ kind: z.literal("product"), name, ratings }),
   z.object({
     kind: z.literal("recipe"),
     name,

@@ -5,7 +5,7 @@ import { ENTRY_SCHEMAS } from "./entries.js";
 
 export const BACKUP_FORMAT = "sitswell-backup";
 export const BACKUP_VERSION = 2;
-export const BACKUP_LIMIT_MB = 50;
+const BACKUP_LIMIT_MB = 50;
 
 /** `reason` names the cause, and `details` fill in its message. */
 export class BackupRefusal extends Error {

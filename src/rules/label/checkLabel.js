@@ -1,3 +1,4 @@
+import { AMINE_PROFILES } from "../profiles.js";
 import { LABEL_LIMIT, parseLabel } from "./parseLabel.js";
 import { rateMentions } from "./rateMentions.js";
 
@@ -10,6 +11,12 @@ function withoutRepeats(findings) {
     const key = item ?? text.toLowerCase();
     return !seen.has(key) && seen.add(key);
   });
+}
+
+function mayHaveRipened(mentions, { ripening }) {
+  const main = mentions.find(({ term }) => term.item);
+  const isSalted = mentions.some(({ words }) => words.at(-1).key === "salt");
+  return isSalted && !!main && [main, ...main.words].some(({ key }) => ripening.has(key));
 }
 
 /**
@@ -38,6 +45,8 @@ export function checkLabel(label, { lexicon, profileIds, overrides = new Map() }
     recognised: where(({ kind }) => kind !== "unknown" && kind !== "class"),
   };
   const gaps = ["unrecognised", "unrated", "vague"].filter((gap) => result[gap].length > 0);
+  if (mayHaveRipened(mentions, lexicon) && AMINE_PROFILES.some((id) => ratings[id] < 2))
+    gaps.push("ripening");
   if (isCutOff) gaps.push("cutOff");
   if (!mentions.some(({ term, statement }) => term.item && !statement)) gaps.push("noIngredients");
   return { ...result, gaps };

@@ -5,6 +5,10 @@ import { namesOf } from "../search/lists.js";
 import { fold, nameKey, stem, wordsOf } from "../search/words.js";
 
 const SHORTEST_INNER_HINT = 4;
+const NOT_TERMS = ["allergenWord", "claim", "negation", "ripening"];
+
+// Scanned text mixes these up: "mi1k", "MlLK", "alm0nd".
+const asScanned = (word) => word.replace(/[il]/g, "[il1]").replace(/o/g, "[o0]");
 
 // "Yellow No. 5" is printed with and without the "No."
 const stemsOf = (name) => wordsOf(name.replace(/\bno\.? ?(?=\d)/gi, "")).map(stem);
@@ -21,7 +25,7 @@ function allergenPatterns(hints) {
   for (const id of PROFILE_IDS) {
     const words = hints
       .filter(([, profileIds]) => profileIds.includes(id))
-      .map(([word]) => (word.length < SHORTEST_INNER_HINT ? `^${word}$` : word));
+      .map(([word]) => (word.length < SHORTEST_INNER_HINT ? `^${word}$` : asScanned(word)));
     if (words.length > 0) patterns.set(id, new RegExp(words.join("|")));
   }
   return patterns;
@@ -63,8 +67,7 @@ export function createLexicon({ foods, additives, labelWords, labelPhrases }) {
   const additiveTerms = new Map(additives.map((additive) => [additive, additiveTerm(additive)]));
 
   // The first to take a name keeps it: on a label, "spices" is vague even if a food has that synonym.
-  for (const phrase of labelPhrases)
-    if (phrase.kind !== "allergenWord" && phrase.kind !== "claim") add(phrase.words, phrase);
+  for (const phrase of labelPhrases) if (!NOT_TERMS.includes(phrase.kind)) add(phrase.words, phrase);
   for (const item of labelWords) add(namesOf(item), { kind: "labelWord", item });
   for (const term of foodTerms) add(namesOf(term.item), term);
   for (const [additive, term] of additiveTerms) add(namesOf(additive), term);
@@ -75,6 +78,8 @@ export function createLexicon({ foods, additives, labelWords, labelPhrases }) {
     beginnings,
     bySpelling: lookAlikes(foodTerms),
     claims: new Map(phrasesOf("claim")),
+    ripening: new Map(phrasesOf("ripening")),
+    negations: new Map(phrasesOf("negation")),
     additivesFor: (number) => byNumber(number).map((additive) => additiveTerms.get(additive)),
     namesAllergen: (key, profileId) => allergenWords.get(profileId)?.test(key) ?? false,
   };

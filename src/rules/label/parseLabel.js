@@ -27,7 +27,10 @@ function endPhrase(level) {
   if (percent < MINOR_SHARE || (hasLessThan && percent === MINOR_SHARE)) {
     for (const mention of phrase.length > 0 || !head ? phrase : [head]) mention.isMinor = true;
     // "Contains 2% or less of" covers the rest of the list, and is no allergen statement.
-    if (hasLessThan && level.opensList) Object.assign(level, { isMinor: true, statement: undefined });
+    if (hasLessThan && level.opensList) {
+      for (const covered of [level, ...phrase])
+        Object.assign(covered, { isMinor: true, statement: undefined });
+    }
   }
   Object.assign(level, { phrase: [], percent: undefined, hasLessThan: false, opensList: false });
 }

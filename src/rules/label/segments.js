@@ -49,14 +49,29 @@ const isStrayNumber = (segment, previous) =>
   !segment.words[0].hasPrefix &&
   previous?.kind === "food";
 
+const ITEM_EDGES = new Set([undefined, "comma", "amount"]);
+
+// "Dried whites" is made of words that change no rating, yet alone in a list it is an ingredient.
+function isLoneFiller(reading, before, after) {
+  const isItem = ITEM_EDGES.has(before?.kind) && ITEM_EDGES.has(after?.kind) && before?.kind !== "amount";
+  return (
+    isItem &&
+    reading.length <= 2 &&
+    reading.every(({ kind, words }) => kind === "filler" && words.length <= 2)
+  );
+}
+
 /** Replaces each run of word tokens by the names that it holds. Neighbouring unknown words join up. */
 export function readSegments(tokens, lexicon) {
   const segments = [];
   let run = [];
-  function flush() {
-    for (const found of readWords(run, lexicon)) {
+  function flush(after) {
+    const reading = readWords(run, lexicon);
+    const isUnread = isLoneFiller(reading, segments.at(-1), after);
+    for (const found of reading) {
       const previous = segments.at(-1);
-      const next = isStrayNumber(found, previous) ? { ...found, kind: "unknown", term: UNKNOWN } : found;
+      const next =
+        isUnread || isStrayNumber(found, previous) ? { ...found, kind: "unknown", term: UNKNOWN } : found;
       if (next.kind === "unknown" && previous?.kind === "unknown") previous.words.push(...next.words);
       else segments.push(next);
     }
@@ -65,7 +80,7 @@ export function readSegments(tokens, lexicon) {
   for (const token of tokens) {
     if (token.kind === "word") run.push(token);
     else {
-      if (run.length > 0) flush();
+      if (run.length > 0) flush(token);
       segments.push(token);
     }
   }

@@ -20,42 +20,47 @@ const MARK_KINDS = new Map(
 
 const count = (text, pattern) => text.match(pattern)?.length ?? 0;
 
-function tidyText(text) {
-  const plain = text
-    .replace(/[™®\u00ad\u200b-\u200d]/g, "")
+const tidyText = (text) =>
+  text
+    .replace(/[™®¹²³⁴\u00ad\u200b-\u200d]/g, "")
     .normalize("NFKC")
     .replace(/[^\S\n\r\u2028\u2029]+/g, " ")
     .replace(/ ?[\n\r\u2028\u2029]\s*/g, "\n")
     .trim()
-    .replace(/([a-z])[-\u2010]\n(?!free|and\b)([a-z])/gi, "$1$2")
+    .replace(/[\u25a0-\u27bf]|\n[-–*] /g, ", ")
+    .replace(/([a-z])[-\u2010]\n(?!and\b)([a-z])/gi, "$1$2")
     .replace(/\bno\.? ?(?=\d)/gi, "")
     .replace(/\bvit\./gi, "vitamin ")
-    .replace(/([a-z])(free\b)/gi, "$1 $2")
+    .replace(/([a-z])(free\b|\d{1,3}(?:[.,]\d{1,4})?%)/gi, "$1 $2")
     .replace(/ - (?=and\b)/gi, " ")
     // "For allergens, including cereals containing gluten, see…" must be read as one phrase.
-    .replace(/(allergens),? \(?(including[a-z ]{0,40})\)?/gi, "$1 $2");
-  // Printed lists wrap in the middle of a name. A list typed one to a line has next to no commas.
-  const isOnePerLine = count(plain, /[,;]/g) < count(plain, /\n/g);
-  return isOnePerLine ? plain : plain.replace(/\n/g, " ");
-}
+    .replace(
+      /(allergens),?\s\(?(including[a-z\s]{0,40})\)?/gi,
+      (_, start, rest) => `${start} ${rest.replace(/\n/g, " ")}`,
+    );
 
 /** Splits a label into words, amounts and marks. Words know their place in the returned `text`. */
 export function tokenise(label) {
   const text = tidyText(label);
+  // Printed lists wrap in the middle of a name. A list typed one to a line has next to no commas.
+  const isOnePerLine = count(text, /[,;]/g) < count(text, /\n/g);
   const tokens = [];
   for (const match of text.matchAll(TOKEN)) {
     const [whole, quantity, unit, prefix, number, word, mark] = match;
-    const place = { start: match.index, end: match.index + whole.length };
-    if (quantity)
-      tokens.push({
-        kind: "amount",
-        percent: /%|percent/i.test(unit) ? Number(quantity.replace(",", ".")) : undefined,
-      });
-    else if (number) tokens.push({ kind: "word", key: fold(whole), number, hasPrefix: !!prefix, ...place });
+    const place = {
+      start: match.index,
+      end: match.index + whole.length,
+      startsLine: text[match.index - 1] === "\n",
+    };
+    if (quantity) {
+      const percent = /%|percent/i.test(unit) ? Number(quantity.replace(",", ".")) : undefined;
+      tokens.push({ kind: "amount", percent });
+    } else if (number) tokens.push({ kind: "word", key: fold(whole), number, hasPrefix: !!prefix, ...place });
     else if (word)
       tokens.push({ kind: "word", key: stem(fold(word)), spelling: word.toLowerCase(), ...place });
     else if ("&+/".includes(mark)) tokens.push({ kind: "word", key: mark === "/" ? "or" : "and", ...place });
-    else tokens.push({ kind: MARK_KINDS.get(mark) ?? "comma" });
+    else if (mark !== "\n") tokens.push({ kind: MARK_KINDS.get(mark) ?? "comma" });
+    else if (isOnePerLine) tokens.push({ kind: "comma", isLineBreak: true });
   }
   return { text, tokens };
 }

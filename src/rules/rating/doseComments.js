@@ -3,7 +3,7 @@ import { triggerNoun } from "../wording.js";
 
 const UNITS = { oxalate: "mg", nickel: "µg" };
 const JOINT_NOUNS = { oligos: "fructans and galactans together", polyols: "sugar alcohols in all" };
-const LEVEL_WORDS = ["low", "moderate", "high", "very high"];
+export const LEVEL_WORDS = ["low", "moderate", "high", "very high"];
 
 function againstLimit(id, { load, band: [limit], step }) {
   if (UNITS[id]) {

@@ -1,4 +1,4 @@
-import { upperEnd } from "../values.js";
+import { amountIn, upperEnd } from "../values.js";
 import { sentences, triggerNoun } from "../wording.js";
 import { measure, nutrientOf } from "./bands.js";
 import { describeLoad } from "./doseComments.js";
@@ -12,6 +12,9 @@ import {
   usualParts,
   worstOf,
 } from "./mixture.js";
+
+const PLATEFUL_GRAMS = 100;
+const PLATEFUL_PORTIONS = 3;
 
 const NO_MILK = { rating: 0, basis: "ingredients", comment: "No lactose, since it holds no milk." };
 
@@ -55,6 +58,20 @@ function byOptionalParts(id, { parts, portionGrams }, band) {
   };
 }
 
+// A vegetable that is judged low for a side portion says nothing about a plateful.
+const hasOutgrownEstimate = (id, { parts, portionGrams }) =>
+  usualParts(parts).some(({ food, share }) => {
+    const isPlateful =
+      amountIn(share, portionGrams) > Math.max(PLATEFUL_GRAMS, food.portionGrams * PLATEFUL_PORTIONS);
+    return (
+      isPlateful &&
+      food.isProduce &&
+      id !== "salicylate" &&
+      food.ratings[id]?.basis === "estimate" &&
+      !food.evidence[id].scales
+    );
+  });
+
 // A zero that a table assumed or borrowed does not outrank what is known of the food's family.
 const isUnmeasuredZero = (value) => !!value.note && value.note !== "derived" && upperEnd(value) === 0;
 
@@ -88,7 +105,8 @@ export function weighDose(id, facts, band, holdsNoMilk) {
     ifWorse(byOptionalParts(id, facts, band)),
   ]);
 
-  const unknown = !figure && !estimate && (!blended || hasUnknownPart(facts.parts, id));
+  const unknown =
+    !figure && !estimate && (!blended || hasUnknownPart(facts.parts, id) || hasOutgrownEstimate(id, facts));
   return {
     verdict: worstOf([scaled, fixed]),
     evidence: { scales: scaled ? true : undefined, carried: fixed?.rating, unknown: unknown || undefined },

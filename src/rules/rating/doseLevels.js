@@ -12,7 +12,8 @@ export function levelOf(id, food, grams, levels) {
   const { carried = 0, unknown } = food.evidence[id];
   const value = countedValue(food, id);
   const measured = value && measure(id, value, grams, bandFor(id, food.isProduce, levels));
-  return { ...measured, rating: unlessUnknown(Math.max(measured?.step ?? 0, carried), unknown) };
+  const atLeast = Math.max(measured?.step ?? 0, carried);
+  return { ...measured, atLeast, rating: unlessUnknown(atLeast, unknown) };
 }
 
 function jointLevel(id, value, food, grams) {
@@ -44,9 +45,9 @@ function fodmapLevel(food, grams, levels) {
 function malabsorptionLevel(food, grams, { fructose, sorbitol }) {
   const total = countedValue(food, "fructose", "fructose");
   const totalLoad = total ? amountIn(upperEnd(total), grams) : 0;
-  const excess = fructose.rating ?? 0;
+  const excess = fructose.atLeast;
   const byLoad = stepIn(TOTAL_FRUCTOSE_BAND, totalLoad);
-  const bySorbitol = sorbitol.rating ? Math.max(excess && excess + 1, sorbitol.rating - 1) : 0;
+  const bySorbitol = sorbitol.atLeast ? Math.max(excess && excess + 1, sorbitol.atLeast - 1) : 0;
   const worst = Math.min(3, Math.max(excess, byLoad, bySorbitol));
   if (worst === excess) return fructose;
   return {

@@ -1,5 +1,5 @@
 import { ALLERGEN_PROFILES, AMINE_PROFILES, DOSE_PROFILES } from "../profiles.js";
-import { totalFodmaps } from "../values.js";
+import { totalFodmaps, upperEnd } from "../values.js";
 import { listInWords, sentences } from "../wording.js";
 import { rateAllergen } from "./allergens.js";
 import { rateAmines } from "./amines.js";
@@ -7,7 +7,7 @@ import { bandFor } from "./bands.js";
 import { weighDose } from "./doseEvidence.js";
 import { doseLevels, levelOf } from "./doseLevels.js";
 import { fodmapVerdict, malabsorptionVerdict } from "./fodmapVerdicts.js";
-import { blend, estimated, passedOn, usualParts, worstOf } from "./mixture.js";
+import { blend, estimated, passedOn, richestPart, usualParts, worstOf } from "./mixture.js";
 
 const MOST_INGREDIENTS_NAMED = 4;
 
@@ -47,8 +47,12 @@ function describeMakeUp({ phrase, parts }) {
   return `${phrases.slice(0, MOST_INGREDIENTS_NAMED - 1).join(", ")} and more`;
 }
 
+// The limits for fruit and vegetables apply when those are most of the food, or bring most of its fructans.
 function isMostlyProduce({ parts }) {
-  return usualParts(parts).reduce((lead, { food, share }) => lead + (food.isProduce ? share : -share), 0) > 0;
+  const usual = usualParts(parts);
+  const lead = usual.reduce((sum, { food, share }) => sum + (food.isProduce ? share : -share), 0);
+  const hasFructans = upperEnd(blend(usual, "fructans") ?? {}) > 0;
+  return lead > 0 || (hasFructans && !!richestPart(usual, "fructans").food.isProduce);
 }
 
 function valuesOf({ figures, parts }) {
@@ -63,11 +67,13 @@ function valuesOf({ figures, parts }) {
 
 function rateDoses(facts, food, holdsNoMilk) {
   const verdicts = {};
+  const partialVerdicts = {};
   const levels = {};
   for (const id of DOSE_PROFILES) {
     const { verdict, evidence } = weighDose(id, facts, bandFor(id, facts.isProduce, levels), holdsNoMilk);
     food.evidence[id] = evidence;
     levels[id] = levelOf(id, food, facts.portionGrams, levels);
+    partialVerdicts[id] = verdict;
     if (levels[id].rating !== null) verdicts[id] = verdict;
   }
   // For FODMAPs that have no profile of their own, such as maltitol.
@@ -81,7 +87,7 @@ function rateDoses(facts, food, holdsNoMilk) {
   return {
     ...verdicts,
     fodmap: fodmapVerdict(fodmap, facts, verdicts, holdsNoMilk),
-    fructose: malabsorptionVerdict(fructose, verdicts),
+    fructose: malabsorptionVerdict(fructose, partialVerdicts),
   };
 }
 

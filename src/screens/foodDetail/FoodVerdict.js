@@ -31,7 +31,7 @@ function wording(t, combined, { deciders, activeCount, namesOf }) {
   const scope = isLongList
     ? t(deciders.length < activeCount ? "food.verdict.forTheRest" : "food.verdict.forAll")
     : t("food.verdict.for", { profiles: namesOf(deciders) });
-  const known = combined.isIncomplete && ratingWords(t, { rating: combined.rating });
+  const known = combined.isIncomplete && ratingWords(t, { ...combined, isIncomplete: false });
   return { title: ratingWords(t, combined), detail: known ? `${known} ${scope}` : scope };
 }
 

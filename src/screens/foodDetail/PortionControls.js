@@ -4,17 +4,34 @@ import Button from "../../components/Button.js";
 import FieldError from "../../components/FieldError.js";
 import Fill from "../../components/Fill.js";
 import GramsInput, { gramsProblem } from "../../components/GramsInput.js";
+import Notice from "../../components/Notice.js";
+import { ratingWords } from "../../components/ratingWords.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import UnitSwitch from "../../components/UnitSwitch.js";
+import { combinedRatingAt } from "../../rules/amounts.js";
 import { formatNumber } from "../../rules/portions.js";
-import { space } from "../../theme/tokens.js";
+import { useActiveProfileIds } from "../../store/hooks.js";
+import { space, toneOfRating } from "../../theme/tokens.js";
+import useOverrides from "./useOverrides.js";
 
 /** `typed` is the amount being tried, or null while the typical portion stands. */
-export default function PortionControls({ food, hasTables, unit, onUnit, canTry, typed, problem, onType }) {
+export default function PortionControls({
+  food,
+  hasTables,
+  unit,
+  onUnit,
+  canTry,
+  typed,
+  tried: { grams, problem },
+  onType,
+}) {
   const { t } = useTranslation();
   const isTrying = typed !== null;
-  const weight = formatNumber(food.portionGrams);
+  const weight = formatNumber(Number(food.portionGrams.toPrecision(3)));
+  const profileIds = useActiveProfileIds();
+  const overrides = useOverrides(food);
+  const rated = grams && combinedRatingAt(food, profileIds, overrides, grams);
   return (
     <View style={styles.block}>
       <Row wraps spread gap={0}>
@@ -49,6 +66,11 @@ export default function PortionControls({ food, hasTables, unit, onUnit, canTry,
         </Row>
       )}
       {!isTrying && hasTables && <UnitSwitch label={t("food.valuesPer")} value={unit} onChange={onUnit} />}
+      {rated && (
+        <Notice tone={toneOfRating(rated)} icon="scale">
+          {t("amount.overallAt", { words: ratingWords(t, rated), amount: formatNumber(grams) })}
+        </Notice>
+      )}
       <FieldError>{gramsProblem(t, problem)}</FieldError>
     </View>
   );

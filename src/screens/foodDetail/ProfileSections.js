@@ -61,7 +61,7 @@ export default function ProfileSections({ food, overallGrams }) {
           onUnit={setUnit}
           canTry={active.some(({ id }) => followsAmount(food, id))}
           typed={typed}
-          problem={tried.problem}
+          tried={tried}
           onType={setTyped}
         />
       )}

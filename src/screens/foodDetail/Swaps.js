@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import FoodRow from "../../components/FoodRow.js";
 import Section from "../../components/Section.js";
 import { combinedRating } from "../../rules/combinedRating.js";
+import { isAllergen } from "../../rules/profiles.js";
 import { findSwaps } from "../../rules/swaps.js";
 import { useActiveProfileIds, useCatalogue } from "../../store/hooks.js";
 import { useApp } from "../../store/StoreProvider.js";
@@ -21,7 +22,10 @@ export default function Swaps({ food }) {
 
   if (swaps.length === 0) return null;
   return (
-    <Section title={t("food.swaps.title")} hint={t("food.swaps.hint")}>
+    <Section
+      title={t("food.swaps.title")}
+      hint={t(profileIds.some(isAllergen) ? "food.swaps.allergyHint" : "food.swaps.hint")}
+    >
       {swaps.map((swap) => (
         <FoodRow key={swap.id} food={swap} onPress={({ id }) => navigation.push("Food", { foodId: id })} />
       ))}

@@ -35,7 +35,7 @@ export default function FoodListScreen({ navigation }) {
   const [shelf, setShelf] = useState("all");
   const [order, setOrder] = useState("name");
 
-  const { foods, hiddenCount } = useMemo(
+  const { foods, hiddenCount, hiddenBestMatch } = useMemo(
     () => arrangeFoods(results.items, { shelf, bestFirst: order === "best", settings, marks }),
     [results, shelf, order, settings, marks],
   );
@@ -100,6 +100,9 @@ export default function FoodListScreen({ navigation }) {
                 <HideSwitch />
               </Row>
               {profiles.length === 0 && <Notice tone="brown">{t(`foods.rawData.${settings.unit}`)}</Notice>}
+              {query !== "" && foods.length > 0 && hiddenBestMatch && (
+                <Notice icon="eyeOff">{t("foods.bestMatchHidden", { name: hiddenBestMatch.name })}</Notice>
+              )}
               {results.isApproximate && <Notice>{t("common.closestNames")}</Notice>}
             </View>
           </>
@@ -109,6 +112,7 @@ export default function FoodListScreen({ navigation }) {
             shelf={shelf}
             query={query}
             hiddenCount={hiddenCount}
+            hasMatches={results.items.length > 0}
             onClear={clearFilters}
             onAdd={addOwnFood}
           />

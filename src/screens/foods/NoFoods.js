@@ -3,11 +3,13 @@ import Button from "../../components/Button.js";
 import Placeholder from "../../components/Placeholder.js";
 import { useActions } from "../../store/StoreProvider.js";
 
-export default function NoFoods({ shelf, query, hiddenCount, onClear, onAdd }) {
+export default function NoFoods({ shelf, query, hiddenCount, hasMatches, onClear, onAdd }) {
   const { t } = useTranslation();
   const { saveSettings } = useActions();
   const isAllHidden = hiddenCount > 0;
-  const hint = query ? t("foods.empty.search") : t([`foods.empty.${shelf}`, "foods.empty.own"]);
+  const hint = query
+    ? t(hasMatches ? "foods.empty.elsewhere" : "foods.empty.search")
+    : t([`foods.empty.${shelf}`, "foods.empty.own"]);
   return (
     <Placeholder
       icon={isAllHidden ? "eyeOff" : "search"}
@@ -18,9 +20,7 @@ export default function NoFoods({ shelf, query, hiddenCount, onClear, onAdd }) {
         <Button title={t("foods.empty.showHidden")} onPress={() => saveSettings({ hideUnsuitable: false })} />
       )}
       <Button kind={isAllHidden ? "outline" : "main"} title={t("foods.empty.clear")} onPress={onClear} />
-      {!isAllHidden && query !== "" && (
-        <Button kind="soft" icon="plus" title={t("foods.empty.add")} onPress={onAdd} />
-      )}
+      {!hasMatches && <Button kind="soft" icon="plus" title={t("foods.empty.add")} onPress={onAdd} />}
     </Placeholder>
   );
 }

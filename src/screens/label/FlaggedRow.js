@@ -18,10 +18,10 @@ const ROUTES = {
   labelWord: ({ id }) => ["Ingredient", { id }],
 };
 
-function reasonFor(t, { kind, item, isTrace }, { profileId, isOverride }, foodDetails) {
+function reasonFor(t, { kind, item, isTrace }, { profileId, isOverride, isByWord }, foodDetails) {
   if (isTrace) return t("label.reasons.trace");
   if (isOverride) return t("label.reasons.override");
-  if (kind === "unknown") return t("label.reasons.allergenWord");
+  if (isByWord) return t("label.reasons.allergenWord");
   if (kind === "food") return foodDetails?.get(item.id)?.ratings[profileId].comment;
   return item.comment ?? item.comments[profileId];
 }

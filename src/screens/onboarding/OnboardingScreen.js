@@ -13,6 +13,7 @@ import Section from "../../components/Section.js";
 import Text from "../../components/Text.js";
 import Title from "../../components/Title.js";
 import UnitSwitch from "../../components/UnitSwitch.js";
+import useImportBackup from "../../components/useImportBackup.js";
 import { DEFAULT_SETTINGS, toggled } from "../../rules/settings.js";
 import { useActions } from "../../store/StoreProvider.js";
 import { space } from "../../theme/tokens.js";
@@ -20,6 +21,7 @@ import { space } from "../../theme/tokens.js";
 export default function OnboardingScreen() {
   const { t } = useTranslation();
   const { saveSettings } = useActions();
+  const importBackup = useImportBackup();
   const [chosenIds, setChosenIds] = useState([]);
   const [unit, setUnit] = useState(DEFAULT_SETTINGS.unit);
   const toggle = useCallback((id) => setChosenIds((ids) => toggled(ids, id)), []);
@@ -34,6 +36,13 @@ export default function OnboardingScreen() {
         </Row>
         <Text quiet>{t("onboarding.intro")}</Text>
         <Notice>{t("common.medicalNotice")}</Notice>
+        <Button
+          kind="link"
+          icon="download"
+          title={t("onboarding.restore")}
+          onPress={importBackup}
+          style={styles.restore}
+        />
         <Section title={t("settings.unit")}>
           <UnitSwitch value={unit} onChange={setUnit} />
         </Section>
@@ -49,6 +58,7 @@ export default function OnboardingScreen() {
 
 const styles = StyleSheet.create({
   welcome: { marginTop: space.md },
+  restore: { alignSelf: "flex-start", marginVertical: -space.sm },
   skip: { minWidth: 104 },
   wide: { flex: 1 },
 });

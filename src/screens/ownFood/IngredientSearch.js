@@ -8,18 +8,22 @@ import { useCatalogue } from "../../store/hooks.js";
 
 const MOST_SHOWN = 5;
 
-export default function IngredientSearch({ takenIds, onPick }) {
+export default function IngredientSearch({ takenIds, onType, onPick }) {
   const { t } = useTranslation();
   const { text, setText, query, results } = useSearch(useCatalogue().foods, createNameSearch);
   const shown =
     query === "" ? [] : results.items.filter(({ id }) => !takenIds.includes(id)).slice(0, MOST_SHOWN);
+  function type(typed) {
+    setText(typed);
+    onType(typed);
+  }
   function pick(food) {
-    setText("");
+    type("");
     onPick(food);
   }
   return (
     <>
-      <SearchBox label={t("ownFood.addIngredient")} value={text} onChangeText={setText} />
+      <SearchBox label={t("ownFood.addIngredient")} value={text} onChangeText={type} />
       {query !== "" && (
         <ResultCount>
           {t(results.isApproximate ? "common.closestNames" : "ownFood.matches", { count: shown.length })}

@@ -9,7 +9,7 @@ import Section from "../../components/Section.js";
 import Segments from "../../components/Segments.js";
 import StackPage from "../../components/StackPage.js";
 import useLeaveGuard from "../../components/useLeaveGuard.js";
-import { draftOf, NAME_LIMIT, readDraft } from "../../rules/ownFoods.js";
+import { draftOf, NAME_LIMIT, readDraft } from "../../rules/ownFoodDraft.js";
 import { useActions, useApp } from "../../store/StoreProvider.js";
 import ProductFields from "./ProductFields.js";
 import RecipeFields from "./RecipeFields.js";
@@ -68,13 +68,15 @@ export default function OwnFoodScreen({ navigation, route: { params } }) {
         </Footer>
       }
     >
-      <Segments
-        label={t("ownFood.kind")}
-        values={KINDS}
-        wording="ownFood.kinds"
-        value={draft.kind}
-        onChange={(kind) => update({ kind })}
-      />
+      {isNew && (
+        <Segments
+          label={t("ownFood.kind")}
+          values={KINDS}
+          wording="ownFood.kinds"
+          value={draft.kind}
+          onChange={(kind) => update({ kind, search: "" })}
+        />
+      )}
       <Section title={t("ownFood.name")}>
         <Input
           label={t("ownFood.name")}

@@ -9,7 +9,7 @@ import RoundButton from "../../components/RoundButton.js";
 import Row from "../../components/Row.js";
 import Section from "../../components/Section.js";
 import Text from "../../components/Text.js";
-import { MOST_INGREDIENTS, MOST_SERVINGS } from "../../rules/ownFoods.js";
+import { MOST_INGREDIENTS, MOST_SERVINGS } from "../../rules/ownFoodDraft.js";
 import { space } from "../../theme/tokens.js";
 import IngredientSearch from "./IngredientSearch.js";
 
@@ -59,14 +59,18 @@ export default function RecipeFields({ draft: { ingredients, servings }, problem
             <FieldError>{gramsProblem(t, problems[ingredient.foodId])}</FieldError>
           </Card>
         ))}
+        <FieldError>{problems.ingredients && t(`ownFood.problems.${problems.ingredients}`)}</FieldError>
         {ingredients.length < MOST_INGREDIENTS ? (
-          <IngredientSearch takenIds={ingredients.map(({ foodId }) => foodId)} onPick={add} />
+          <IngredientSearch
+            takenIds={ingredients.map(({ foodId }) => foodId)}
+            onType={(search) => onChange({ search })}
+            onPick={add}
+          />
         ) : (
           <Text variant="small" quiet>
             {t("ownFood.mostIngredients", { limit: MOST_INGREDIENTS })}
           </Text>
         )}
-        <FieldError>{problems.ingredients && t("ownFood.problems.noIngredients")}</FieldError>
       </Section>
     </>
   );

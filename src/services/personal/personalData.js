@@ -69,8 +69,9 @@ export function createPersonalData({ sqlite, keyValues }) {
   }
 
   async function undo({ changes, settingsBefore, settingsAfter }) {
-    await carryOut((current) => planUndo(current, changes));
+    const undone = await carryOut((current) => planUndo(current, changes));
     if (settingsAfter && settingsAfter === settings) await saveSettings(settingsBefore);
+    return { keptNewer: changes.length - undone.changes.length };
   }
 
   const operations = {

@@ -82,8 +82,8 @@ export function drive(page, url) {
       return download.path();
     },
 
-    async pickBackup(file) {
-      const [chooser] = await Promise.all([page.waitForEvent("filechooser"), row("Import a backup").click()]);
+    async pickBackup(file, start = "Import a backup") {
+      const [chooser] = await Promise.all([page.waitForEvent("filechooser"), row(start).click()]);
       await chooser.setFiles(file);
     },
   };
