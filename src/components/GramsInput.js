@@ -9,4 +9,4 @@ export default function GramsInput(props) {
   return <Input inputMode="decimal" after={<Text quiet>g</Text>} style={styles.box} {...props} />;
 }
 
-const styles = StyleSheet.create({ box: { width: 112 } });
+const styles = StyleSheet.create({ box: { width: 128, paddingLeft: 10, paddingRight: 10, gap: 4 } });

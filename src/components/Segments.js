@@ -18,7 +18,6 @@ export default function Segments({ label, values, wording, value, onChange }) {
       accessibilityLabel: needsState ? t("common.selected", { words }) : words,
       labelStyle: styles.label,
       labelMaxFontSizeMultiplier: 1.3,
-      testID: "segment",
     };
   });
   return (

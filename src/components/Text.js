@@ -1,6 +1,6 @@
 import { Text as NativeText } from "react-native";
 import { themed, usePalette } from "../theme/ThemeProvider.js";
-import { typeScale } from "../theme/tokens.js";
+import { mostGrowth, typeScale } from "../theme/tokens.js";
 
 /** `level` makes it a heading for screen readers. */
 export default function Text({ variant = "body", tone, quiet, centred, level, style, ...rest }) {
@@ -10,6 +10,7 @@ export default function Text({ variant = "body", tone, quiet, centred, level, st
     <NativeText
       role={level && "heading"}
       aria-level={level}
+      maxFontSizeMultiplier={mostGrowth[variant]}
       style={[
         styles.text,
         styles[variant],
@@ -25,7 +26,7 @@ export default function Text({ variant = "body", tone, quiet, centred, level, st
 
 const useStyles = themed((palette) => ({
   ...typeScale,
-  text: { color: palette.text, flexShrink: 1 },
+  text: { color: palette.text, flexShrink: 1, minWidth: 0 },
   quiet: { color: palette.quiet },
   centred: { textAlign: "center" },
 }));

@@ -8,7 +8,7 @@ export default function Title({ eyebrow, title, synonyms = [], style }) {
       <Text variant="eyebrow" tone="brown">
         {eyebrow}
       </Text>
-      <Text variant="title" level={1} maxFontSizeMultiplier={1.5}>
+      <Text variant="title" level={1}>
         {title}
       </Text>
       {synonyms.length > 0 && <Synonyms names={synonyms} />}

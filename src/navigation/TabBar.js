@@ -55,7 +55,7 @@ export default function TabBar({ state, navigation, insets }) {
                 variant="tab"
                 tone={tone}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.15}
+
                 style={styles.label}
               >
                 {t(`tabs.${route.name}.short`)}

@@ -28,6 +28,9 @@ export const typeScale = {
   tab: { fontFamily: fonts.strong, fontSize: 11, lineHeight: 14 },
 };
 
+// With large system text, these stop growing where a single word would no longer fit a small phone.
+export const mostGrowth = { title: 1.5, headline: 1.4, tab: 1 };
+
 // A tone has a solid `fill` with `onFill` text, and a pale `tint` with `ink` text.
 const light = {
   page: "#F8F9FA",

@@ -20,13 +20,11 @@ export default function ReferenceRow({ code, title, detail, affected, onPress })
       label={[code, title, detail, ...spokenProfiles].filter(Boolean).join(", ")}
       onPress={onPress}
     >
-      {code && (
-        <Text variant="heading" tone="brown" style={styles.code}>
-          {code}
-        </Text>
-      )}
       <Fill style={styles.body}>
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong">
+          {code && <Text variant="heading" tone="brown">{`${code}  `}</Text>}
+          {title}
+        </Text>
         {detail && (
           <Text variant="small" quiet>
             {detail}
@@ -40,6 +38,5 @@ export default function ReferenceRow({ code, title, detail, affected, onPress })
 }
 
 const styles = StyleSheet.create({
-  code: { minWidth: 54, maxWidth: "36%" },
   body: { gap: space.xs, paddingVertical: 2 },
 });

@@ -26,11 +26,7 @@ export function clippedElements() {
 
 /** A phone's largest text setting. Text that limits its growth on a phone has the same limit here. */
 export function doubleTextSize() {
-  const limits = [
-    ["[role=tab] *", 1.15],
-    ["[data-testid=segment-label]", 1.3],
-    ["h1", 1.5],
-  ];
+  const mostGrowthBySize = { 28: 1.5, 20: 1.4, 14: 1.3, 11: 1 };
   const enlarged = new WeakSet();
   new MutationObserver(() => {
     const fresh = [...document.querySelectorAll("[dir=auto], span, select")].filter(
@@ -41,7 +37,7 @@ export function doubleTextSize() {
     );
     fresh.forEach((text, index) => {
       enlarged.add(text);
-      const factor = limits.find(([selector]) => text.matches(selector))?.[1] ?? 2;
+      const factor = mostGrowthBySize[sizes[index][0][1]] ?? 2;
       for (const [name, size] of sizes[index]) text.style[name] = `${size * factor}px`;
     });
   }).observe(document, { childList: true, subtree: true });
