@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
@@ -8,7 +9,7 @@ import { REFERENCE_DB } from "./paths.js";
 
 /** Reads the built database through the app's own queries, and gives the result of `read(queries)`. */
 export async function readBuilt(read) {
-  if (!fs.existsSync(REFERENCE_DB)) throw new Error("The database is not built yet: run npm run content.");
+  if (!fs.existsSync(REFERENCE_DB)) execFileSync(process.execPath, ["scripts/buildContent.js"]);
   // This driver locks a file even to read it, so each reader takes its own copy.
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), "sitswell-"));
   const copy = path.join(folder, "reference.db");

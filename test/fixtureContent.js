@@ -66,3 +66,14 @@ export const judged = (ratings) => ({
     Object.entries(ratings).map(([id, rating]) => [id, `${rating} Made up for a test.`]),
   ),
 });
+
+/** Foods with round ratings and figures, for checks of how they combine and scale. */
+export const EXACT_FOODS = {
+  mixed: judged({ histamine: 1, fructose: 3 }),
+  poor: judged({ histamine: 2, fructose: 0 }),
+  "half known": judged({ histamine: 0 }),
+  "known bad": judged({ histamine: 3 }),
+  unknown: {},
+  sweet: { figures: { fructose: 2, glucose: 5, sorbitol: 0.004 }, ...judged({ histamine: 0 }) },
+  ripe: { portion: "30 g, 1 slice", figures: { histamine: 20 }, traits: ["liberator", "daoInhibitor"] },
+};

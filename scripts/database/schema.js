@@ -1,4 +1,4 @@
-// Tables and columns carry the spec's names. Lists are JSON.
+// Lists are stored as JSON.
 export const SCHEMA = `
 CREATE TABLE DataVersion (version TEXT NOT NULL);
 CREATE TABLE Category (id INTEGER PRIMARY KEY, name TEXT NOT NULL, sortOrder INTEGER NOT NULL, icon TEXT NOT NULL);

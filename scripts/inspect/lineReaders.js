@@ -8,7 +8,7 @@ const MOST_MATCHES = 10;
 
 const bestMatches = (search) => (query) => search(query).items.slice(0, MOST_MATCHES);
 
-const specFields = ({ id, name, synonyms, categoryId, portionGrams, encyclopediaSlug, isNew }) => ({
+const printedFields = ({ id, name, synonyms, categoryId, portionGrams, encyclopediaSlug, isNew }) => ({
   id,
   name,
   synonyms,
@@ -22,7 +22,7 @@ const texts = (findings) => findings.map(({ text }) => text);
 
 /** Each makes a function from one line of input to the JSON to print for it. */
 export const LINE_READERS = {
-  search: async () => bestMatches(createNameSearch((await builtFoods()).map(specFields))),
+  search: async () => bestMatches(createNameSearch((await builtFoods()).map(printedFields))),
   additive: async () => bestMatches(createAdditiveSearch(await builtCollection("additives"))),
   medicine: async () => bestMatches(createNameSearch(await builtCollection("medicines"))),
   async label() {

@@ -1,18 +1,10 @@
 import { screen } from "@testing-library/react-native";
-import { buildBundle, judged } from "../../test/fixtureContent.js";
+import { buildBundle, EXACT_FOODS } from "../../test/fixtureContent.js";
 import { button, enter, launch, phoneWith, press } from "../../test/renderApp.js";
 
 jest.useFakeTimers();
 
-const bundle = buildBundle({
-  mixed: judged({ histamine: 1, fructose: 3 }),
-  poor: judged({ histamine: 2, fructose: 0 }),
-  "half known": judged({ histamine: 0 }),
-  "known bad": judged({ histamine: 3 }),
-  unknown: {},
-  sweet: { figures: { fructose: 2, glucose: 5, sorbitol: 0.004 }, ...judged({ histamine: 0 }) },
-  ripe: { portion: "30 g, 1 slice", figures: { histamine: 20 }, traits: ["liberator", "daoInhibitor"] },
-});
+const bundle = buildBundle(EXACT_FOODS);
 
 const start = async (settings) =>
   launch(await phoneWith({ activeProfileIds: ["histamine", "fructose"], ...settings }), bundle);

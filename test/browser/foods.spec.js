@@ -178,3 +178,21 @@ test("the list keeps its place under a food's page, and still draws only a scree
   await expect(opened).toBeInViewport();
   expect(await foodRows(app).count()).toBeLessThan(80);
 });
+
+test("search forgives accents, apostrophes, plurals and typos, and shows the name that matched", async ({
+  app,
+}) => {
+  await app.onboard("Egg");
+  for (const [query, name] of [
+    ["creme fraiche", "Crème fraîche"],
+    ["goat’s milk", "Goat's milk"],
+    ["bay leaves", "Bay leaf"],
+    ["oat milk", "Oat milk"],
+    ["egplant", "Aubergine"],
+  ]) {
+    await app.search(query);
+    await expect(app.food(name)).toBeInViewport();
+  }
+  await expect(app.food("Aubergine")).toContainText("(eggplant)");
+  await expect(app.text("No exact match")).toBeVisible();
+});

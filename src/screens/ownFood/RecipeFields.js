@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Card from "../../components/Card.js";
 import FieldError from "../../components/FieldError.js";
-import Fill from "../../components/Fill.js";
 import GramsInput, { gramsProblem } from "../../components/GramsInput.js";
 import Input from "../../components/Input.js";
 import RoundButton from "../../components/RoundButton.js";
@@ -38,23 +37,23 @@ export default function RecipeFields({ draft: { ingredients, servings }, problem
       <Section title={t("ownFood.ingredients")} hint={t("ownFood.ingredientsHint")}>
         {ingredients.map((ingredient) => (
           <Card key={ingredient.foodId} style={styles.ingredient}>
-            <Row gap={space.xs}>
-              <Fill>
-                <Text variant="strong">{ingredient.name}</Text>
-              </Fill>
-              <GramsInput
-                autoFocus={ingredient.grams === ""}
-                label={t("ownFood.gramsOf", { name: ingredient.name })}
-                value={ingredient.grams}
-                onChangeText={(grams) => weigh(ingredient, grams)}
-                isInvalid={!!problems[ingredient.foodId]}
-              />
-              <RoundButton
-                isBare
-                icon="x"
-                label={t("ownFood.remove", { name: ingredient.name })}
-                onPress={() => remove(ingredient)}
-              />
+            <Row wraps spread>
+              <Text variant="strong">{ingredient.name}</Text>
+              <Row gap={space.xs}>
+                <GramsInput
+                  autoFocus={ingredient.grams === ""}
+                  label={t("ownFood.gramsOf", { name: ingredient.name })}
+                  value={ingredient.grams}
+                  onChangeText={(grams) => weigh(ingredient, grams)}
+                  isInvalid={!!problems[ingredient.foodId]}
+                />
+                <RoundButton
+                  isBare
+                  icon="x"
+                  label={t("ownFood.remove", { name: ingredient.name })}
+                  onPress={() => remove(ingredient)}
+                />
+              </Row>
             </Row>
             <FieldError>{gramsProblem(t, problems[ingredient.foodId])}</FieldError>
           </Card>
