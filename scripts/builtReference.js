@@ -2,7 +2,7 @@ import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
-import { createLexicon } from "../src/rules/label/lexicon.js";
+import { createLexicon, loadLexiconParts } from "../src/rules/label/lexicon.js";
 import { referenceQueries } from "../src/services/reference/referenceData.js";
 import { openNodeDatabase } from "./nodeDatabase.js";
 import { REFERENCE_DB } from "./paths.js";
@@ -41,8 +41,6 @@ export const builtLexicon = () =>
   readBuilt(async (reference) =>
     createLexicon({
       foods: (await reference.getCatalogue()).foods,
-      additives: await reference.getCollection("additives"),
-      labelWords: await reference.getCollection("labelWords"),
-      labelPhrases: await reference.getCollection("labelPhrases"),
+      ...(await loadLexiconParts(reference.getCollection)),
     }),
   );

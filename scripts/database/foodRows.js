@@ -1,3 +1,4 @@
+import { poorInBulk } from "../../src/rules/amounts.js";
 import { packRatings } from "../../src/rules/combinedRating.js";
 import { byName } from "../../src/rules/search/words.js";
 import { upperEnd } from "../../src/rules/values.js";
@@ -83,6 +84,7 @@ export function foodRows({ foods: unsorted, profiles, ledger, version }) {
       ingredients: { usual: Object.keys(food.entry.made ?? {}), often: Object.keys(food.entry.often ?? {}) },
       evidence: food.evidence,
       keyValues: keyValues(food),
+      poorInBulk: poorInBulk(food),
     })),
     FoodValue: foods.flatMap(({ entry, values }) =>
       Object.keys(values)

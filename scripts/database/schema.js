@@ -18,7 +18,8 @@ CREATE TABLE Food (
 );
 CREATE TABLE FoodFacts (
   id INTEGER PRIMARY KEY, phrase TEXT NOT NULL, portionWords TEXT NOT NULL, household TEXT, isProduce INTEGER NOT NULL,
-  madeOf TEXT NOT NULL, ingredients TEXT NOT NULL, evidence TEXT NOT NULL, keyValues TEXT NOT NULL
+  madeOf TEXT NOT NULL, ingredients TEXT NOT NULL, evidence TEXT NOT NULL, keyValues TEXT NOT NULL,
+  poorInBulk TEXT NOT NULL
 );
 CREATE TABLE FoodValue (
   foodId INTEGER, nutrientId TEXT, per100g REAL, min REAL, max REAL, qualifier TEXT, note TEXT,

@@ -122,6 +122,12 @@ export function overallAmount(food, profileIds, overrides) {
   return limits.length > 0 ? Math.min(cap, ...limits) : null;
 }
 
+/** The profiles that a small portion suits but 100 g does not, as with cream. */
+export function poorInBulk(food) {
+  const levels = doseLevels(food, 100);
+  return AMOUNT_PROFILES.filter((id) => food.ratings[id]?.rating === 0 && levels[id].rating >= 2);
+}
+
 /** `grams` in the food's household measure, rounded down: "½ medium apple". Null when it is too little. */
 export function householdWords({ household, portionGrams }, grams) {
   if (!household) return null;

@@ -1,16 +1,12 @@
 import i18n from "../i18n/index.js";
-import { createLexicon } from "../rules/label/lexicon.js";
+import { createLexicon, loadLexiconParts } from "../rules/label/lexicon.js";
 import { OWN_CATEGORY_ID } from "../rules/ownFoods.js";
 
 export const byId = (items) => new Map(items.map((item) => [item.id, item]));
 
 export function referenceSlice(set, get, { reference }) {
-  async function readLexicon() {
-    const [additives, labelWords, labelPhrases] = await Promise.all(
-      ["additives", "labelWords", "labelPhrases"].map(get().loadCollection),
-    );
-    return createLexicon({ foods: get().catalogue.foods, additives, labelWords, labelPhrases });
-  }
+  const readLexicon = async () =>
+    createLexicon({ foods: get().catalogue.foods, ...(await loadLexiconParts(get().loadCollection)) });
 
   return {
     catalogue: null,

@@ -95,6 +95,7 @@ test.each([
   ["rice, ground nuts", ["vague"]],
   ["breadcrumbs (rice flour, water)", ["vague"]],
   ["rice, dried whites, salt", ["unrecognised"]],
+  ["Peanuts\nButter\nSugar, salt, water", ["vague"]],
   ["rice, E9999", ["unrecognised"]],
   ["rice, salt,", ["cutOff"]],
   ["rice, salt and", ["cutOff"]],
@@ -120,8 +121,14 @@ test("salted cabbage, meat or milk gets no all-clear for histamine", () => {
   expect(check("Rice, salt.", ["histamine"]).gaps).toEqual([]);
 });
 
+test("a product that is mostly cream gets no all-clear for lactose", () => {
+  expect(check("Cream, sugar, strawberries", ["lactose"]).gaps).toEqual(["mainIngredient"]);
+  expect(check("Strawberries, sugar, butter", ["lactose"]).gaps).toEqual([]);
+});
+
 test("pepper is the spice, and peppers are nightshades", () => {
   expect(flagsOf("salt, pepper", ["nightshades"])).toEqual({});
+  expect(flagsOf("salt, pepper (red, yellow)", ["nightshades"])).toEqual({ nightshades: 3 });
   expect(flagsOf("salt, peppers (12%)", ["nightshades"])).toEqual({ nightshades: 3 });
 });
 

@@ -13,8 +13,7 @@ function withoutRepeats(findings) {
   });
 }
 
-function mayHaveRipened(mentions, { ripening }) {
-  const main = mentions.find(({ term }) => term.item);
+function mayHaveRipened(main, mentions, { ripening }) {
   const isSalted = mentions.some(({ words }) => words.at(-1).key === "salt");
   return isSalted && !!main && [main, ...main.words].some(({ key }) => ripening.has(key));
 }
@@ -45,9 +44,12 @@ export function checkLabel(label, { lexicon, profileIds, overrides = new Map() }
     recognised: where(({ kind }) => kind !== "unknown" && kind !== "class"),
   };
   const gaps = ["unrecognised", "unrated", "vague"].filter((gap) => result[gap].length > 0);
-  if (mayHaveRipened(mentions, lexicon) && AMINE_PROFILES.some((id) => ratings[id] < 2))
+  const main = mentions.find(({ term, statement }) => term.item && !statement);
+  const poorInBulk = main?.kind === "food" && lexicon.poorInBulk[main.term.item.id];
+  if (poorInBulk && poorInBulk.some((id) => ratings[id] === 0)) gaps.push("mainIngredient");
+  if (mayHaveRipened(main, mentions, lexicon) && AMINE_PROFILES.some((id) => ratings[id] < 2))
     gaps.push("ripening");
   if (isCutOff) gaps.push("cutOff");
-  if (!mentions.some(({ term, statement }) => term.item && !statement)) gaps.push("noIngredients");
+  if (!main) gaps.push("noIngredients");
   return { ...result, gaps };
 }

@@ -46,8 +46,14 @@ function lookAlikes(foodTerms) {
   );
 }
 
+/** What createLexicon needs besides the foods, read by `loadCollection(name)`. */
+export async function loadLexiconParts(loadCollection) {
+  const names = ["additives", "labelWords", "labelPhrases", "poorInBulk"];
+  return Object.fromEntries(await Promise.all(names.map(async (name) => [name, await loadCollection(name)])));
+}
+
 /** Everything that a label can say, by name. The kinds of phrase are listed in content/label-phrases.yaml. */
-export function createLexicon({ foods, additives, labelWords, labelPhrases }) {
+export function createLexicon({ foods, additives, labelWords, labelPhrases, poorInBulk }) {
   const terms = new Map();
   const beginnings = new Set();
   function add(names, term) {
@@ -76,6 +82,7 @@ export function createLexicon({ foods, additives, labelWords, labelPhrases }) {
   return {
     terms,
     beginnings,
+    poorInBulk,
     bySpelling: lookAlikes(foodTerms),
     claims: new Map(phrasesOf("claim")),
     ripening: new Map(phrasesOf("ripening")),

@@ -57,14 +57,16 @@ export function isExplained({ kind, children, phrase, head }, lexicon) {
 
 /**
  * Allergens that a name spells out but does not hold, where it may really be two things: "Contains soy
- * milk" with its comma lost, or "ground nuts" read as groundnuts.
+ * milk" with its comma lost, "peanuts" and "butter" on two lines, or "ground nuts" read as groundnuts.
  */
-export function swallowedAllergens({ key, words, statement, term: { item } }, { claims }) {
+export function swallowedAllergens({ key, words, statement, term: { item } }, lexicon) {
   if (words.length === 1 || words.some((word) => word.key === "free")) return [];
-  const absent = words
-    .map((word) => claims.get(word.key)?.[0])
-    .filter((id) => isAllergen(id) && bundledRating(item, id) === 0);
-  if (absent.length === 0 || statement || words.slice(1).some(({ startsLine }) => startsLine)) return absent;
+  const isAbsent = (id) => isAllergen(id) && bundledRating(item, id) === 0;
+  if (words.slice(1).some(({ startsLine }) => startsLine)) {
+    return PROFILE_IDS.filter((id) => isAbsent(id) && namesAllergen({ words }, id, lexicon));
+  }
+  const absent = words.map((word) => lexicon.claims.get(word.key)?.[0]).filter(isAbsent);
+  if (absent.length === 0 || statement) return absent;
   const isAsListed = namesOf(item).some(
     (name) => wordsOf(name).length === words.length && nameKey(name) === key,
   );

@@ -33,6 +33,7 @@ const tidyText = (text) =>
     .replace(/\bvit\./gi, "vitamin ")
     .replace(/([a-z])(free\b|\d{1,3}(?:[.,]\d{1,4})?%)/gi, "$1 $2")
     .replace(/ - (?=and\b)/gi, " ")
+    .replace(/\bpepper(?= \((red|green|yellow)\b)/gi, "peppers")
     // "For allergens, including cereals containing gluten, see…" must be read as one phrase.
     .replace(
       /(allergens),?\s\(?(including[a-z\s]{0,40})\)?/gi,

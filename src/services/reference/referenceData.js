@@ -48,6 +48,7 @@ const COLLECTIONS = {
   ),
   articles: list("id title topic summary body updatedIn", "Article ORDER BY id"),
   labelWords: list("id name synonyms packedRatings isMixture comments", "LabelWord"),
+  poorInBulk: "(SELECT json_group_object(id, json(poorInBulk)) FROM FoodFacts WHERE poorInBulk != '[]')",
   labelPhrases: list("kind words profileIds", "LabelPhrase"),
 };
 
