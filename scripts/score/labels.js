@@ -21,6 +21,8 @@ const PROFILES = {
   "sulphur-dioxide-and-sulphites": "sulfites",
 };
 
+const profilesOf = (tags) => (tags ?? []).flatMap((tag) => PROFILES[tag] ?? []);
+
 const total = (labels, list) => labels.reduce((sum, { result }) => sum + result[list].length, 0);
 
 const causes = ({ flagged, traces }, id) =>
@@ -36,9 +38,8 @@ export async function scoreLabels(file) {
     .trim()
     .split("\n")
     .map((json, index) => {
-      const { lang, ingredients_text: text, allergens, traces: traceTags = [] } = JSON.parse(json);
-      const declared = allergens.flatMap((tag) => PROFILES[tag] ?? []);
-      const traces = traceTags.flatMap((tag) => PROFILES[tag] ?? []);
+      const { lang, ingredients_text: text, allergens, traces: traceTags } = JSON.parse(json);
+      const [declared, traces] = [allergens, traceTags].map(profilesOf);
       return { line: index + 1, lang, declared, traces, result: checkLabel(text, { lexicon, profileIds }) };
     });
   const english = labels.filter(({ lang }) => lang === "en");
