@@ -1,6 +1,6 @@
 import { poorInBulk } from "../../src/rules/amounts.js";
 import { packRatings } from "../../src/rules/combinedRating.js";
-import { byName } from "../../src/rules/search/words.js";
+import { sortedByName } from "../../src/rules/search/words.js";
 import { upperEnd } from "../../src/rules/values.js";
 import { readHousehold } from "./household.js";
 
@@ -59,7 +59,7 @@ function verdictRows(foods, profileIds) {
 
 export function foodRows({ foods: unsorted, profiles, ledger, version }) {
   const foods = unsorted.toSorted((a, b) => a.entry.id - b.entry.id);
-  const sortOrders = new Map(foods.toSorted(byName).map((food, position) => [food, position]));
+  const sortOrders = new Map(sortedByName(foods).map((food, position) => [food, position]));
   const familiarityOf = familiarities(foods);
   const hasEarlierVersion = [...ledger.values()].some(({ addedIn }) => addedIn !== version);
   return {

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from "react";
+import { profileNames } from "./referenceSlice.js";
 import { useActions, useApp } from "./StoreProvider.js";
 
 /** The latest result of `load`, or undefined before the first. A failure goes to the nearest ErrorBoundary. */
@@ -37,6 +38,6 @@ export function useActiveProfiles() {
 
 /** Returns a function that lists profile ids by name. */
 export function useProfileNames() {
-  const { profiles } = useCatalogue();
-  return (ids) => ids.map((id) => profiles.get(id).name).join(", ");
+  const catalogue = useCatalogue();
+  return (ids) => profileNames(catalogue, ids);
 }

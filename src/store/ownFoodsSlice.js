@@ -6,8 +6,8 @@ import {
   rateOwnFood,
   withRaisedRatings,
 } from "../rules/ownFoods.js";
-import { byName } from "../rules/search/words.js";
-import { byId } from "./referenceSlice.js";
+import { sortedByName } from "../rules/search/words.js";
+import { byId, profileNames } from "./referenceSlice.js";
 
 /** `foods` is the bundled catalogue with the user's own foods sorted in. */
 export function ownFoodsSlice(set, get, { personal, newUuid }) {
@@ -19,7 +19,7 @@ export function ownFoodsSlice(set, get, { personal, newUuid }) {
       [...stored.ingredients.values()].map((food) => withRaisedRatings(food, marks.overrides.get(food.id))),
     );
     const own = stored.entries.map((entry) => rateOwnFood(entry, ingredients));
-    const foods = own.length > 0 ? [...catalogue.foods, ...own].sort(byName) : catalogue.foods;
+    const foods = own.length > 0 ? sortedByName([...catalogue.foods, ...own]) : catalogue.foods;
     set({ foods, foodsById: byId(foods) });
   }
 
@@ -31,7 +31,7 @@ export function ownFoodsSlice(set, get, { personal, newUuid }) {
     const ids = outdatedOverrides(before, foodsById.get(before.id), marks.overrides.get(before.id));
     const outcomes = await Promise.all(ids.map((id) => setOverride(before.id, id, null)));
     if (ids.length === 0 || outcomes.includes(false)) return;
-    const profiles = ids.map((id) => catalogue.profiles.get(id).name).join(", ");
+    const profiles = profileNames(catalogue, ids);
     showToast(i18n.t("ownFood.overridesReset.title"), {
       detail: i18n.t("ownFood.overridesReset.detail", { profiles }),
     });

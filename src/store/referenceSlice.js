@@ -4,6 +4,8 @@ import { OWN_CATEGORY_ID } from "../rules/ownFoods.js";
 
 export const byId = (items) => new Map(items.map((item) => [item.id, item]));
 
+export const profileNames = ({ profiles }, ids) => ids.map((id) => profiles.get(id).name).join(", ");
+
 export function referenceSlice(set, get, { reference }) {
   const readLexicon = async () =>
     createLexicon({ foods: get().catalogue.foods, ...(await loadLexiconParts(get().loadCollection)) });

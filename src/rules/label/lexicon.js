@@ -3,6 +3,7 @@ import { PROFILE_IDS } from "../profiles.js";
 import { indexByNumber } from "../search/eNumbers.js";
 import { namesOf } from "../search/lists.js";
 import { fold, nameKey, stem, wordsOf } from "../search/words.js";
+import { NUMBER_SIGN } from "./tokens.js";
 
 const SHORTEST_INNER_HINT = 4;
 const NOT_TERMS = ["allergenWord", "claim", "negation", "ripening"];
@@ -10,8 +11,7 @@ const NOT_TERMS = ["allergenWord", "claim", "negation", "ripening"];
 // Scanned text mixes these up: "mi1k", "MlLK", "alm0nd".
 const asScanned = (word) => word.replace(/[il]/g, "[il1]").replace(/o/g, "[o0]");
 
-// "Yellow No. 5" is printed with and without the "No."
-const stemsOf = (name) => wordsOf(name.replace(/\bno\.? ?(?=\d)/gi, "")).map(stem);
+const stemsOf = (name) => wordsOf(name.replace(NUMBER_SIGN, "")).map(stem);
 
 function additiveTerm(additive) {
   const listed = new Map(additive.ratings.map((entry) => [entry.profileId, entry]));

@@ -7,6 +7,9 @@ const WORD = `([${WORD_CHARACTERS}]+(?:['’‘\`][${WORD_CHARACTERS}]*)*)`;
 const MARK = "([([{]|[)\\]}]|\\.\\.\\.| [-–—] |[,;•·|.!?:\\n&+/])";
 const TOKEN = new RegExp([AMOUNT, E_NUMBER, WORD, MARK].join("|"), "gi");
 
+// "Yellow No. 5" is printed with and without the "No.", so labels and names both drop it.
+export const NUMBER_SIGN = /\bno\.? ?(?=\d)/gi;
+
 const MARKS = {
   open: ["(", "[", "{"],
   close: [")", "]", "}"],
@@ -29,7 +32,7 @@ const tidyText = (text) =>
     .trim()
     .replace(/[\u25a0-\u27bf]|\n[-–*] /g, ", ")
     .replace(/([a-z])[-\u2010]\n(?!and\b)([a-z])/gi, "$1$2")
-    .replace(/\bno\.? ?(?=\d)/gi, "")
+    .replace(NUMBER_SIGN, "")
     .replace(/\bvit\./gi, "vitamin ")
     .replace(/([a-z])(free\b|\d{1,3}(?:[.,]\d{1,4})?%)/gi, "$1 $2")
     .replace(/ - (?=and\b)/gi, " ")

@@ -45,4 +45,8 @@ export function stem(word) {
 export const nameKey = (name) => wordsOf(name).map(stem).join("");
 
 /** The order of the food list. It avoids localeCompare, which is slow on phones and differs between machines. */
-export const byName = (a, b) => (fold(a.name) < fold(b.name) ? -1 : 1);
+export const sortedByName = (items) =>
+  items
+    .map((item) => ({ item, key: fold(item.name) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ item }) => item);

@@ -42,6 +42,12 @@ export default function FoodVerdict({ food, note, overallGrams }) {
   const namesOf = useProfileNames();
   const overrides = useOverrides(food);
 
+  const noteStrip = note !== "" && (
+    <Notice tone="brown" icon="stickyNote" numberOfLines={3}>
+      {t("food.verdict.note", { text: note })}
+    </Notice>
+  );
+
   if (ids.length === 0) {
     return (
       <VerdictCard
@@ -54,11 +60,7 @@ export default function FoodVerdict({ food, note, overallGrams }) {
           title={t("profiles.choose")}
           onPress={() => navigation.popTo("Tabs", { screen: "Profiles" })}
         />
-        {note !== "" && (
-          <Notice tone="brown" icon="stickyNote" numberOfLines={3}>
-            {t("food.verdict.note", { text: note })}
-          </Notice>
-        )}
+        {noteStrip}
       </VerdictCard>
     );
   }
@@ -93,11 +95,7 @@ export default function FoodVerdict({ food, note, overallGrams }) {
           {t("food.verdict.overridden", { profiles: namesOf(overridden) })}
         </Notice>
       )}
-      {note !== "" && (
-        <Notice tone="brown" icon="stickyNote" numberOfLines={3}>
-          {t("food.verdict.note", { text: note })}
-        </Notice>
-      )}
+      {noteStrip}
     </VerdictCard>
   );
 }

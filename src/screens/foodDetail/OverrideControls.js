@@ -12,7 +12,7 @@ export default function OverrideControls({ food, profile, isCompact }) {
   const { t } = useTranslation();
   const { ask, setOverride } = useActions();
   const overrides = useOverrides(food);
-  const names = { profile: profile.name, food: food.name };
+  const names = { profile: profile.name };
 
   const confirmLowering = () =>
     ask({

@@ -42,7 +42,6 @@ export function createPersonalData({ sqlite, keyValues }) {
   async function put(collection, fields) {
     const entry = ENTRY_SCHEMAS[collection].parse({ ...fields, updatedAt: new Date().toISOString() });
     await putEntries(db, collection, [entry]);
-    return entry;
   }
 
   const remove = (collection, key) => removeEntries(db, collection, [key]);
