@@ -19,18 +19,22 @@ export const namesAllergen = ({ words }, id, lexicon) =>
 
 const isPlainAllergen = (mention, lexicon) => lexicon.claims.get(mention.key)?.some(isAllergen) ?? false;
 
-// "Pasta (rice flour, water)" is what its bracket says, whatever pasta usually is.
+// "Breadcrumbs (rice flour, water)" are what their bracket says, whatever they usually are.
 export const isSpelledOut = ({ term, children }, lexicon) =>
   term.item.isMixture &&
   children.length > 1 &&
   children.every(({ statement }) => !statement) &&
   children.some((child) => child.kind === "food" && !isPlainAllergen(child, lexicon));
 
+// Every name in a bracket asks this of the same head, so the head keeps the answer.
+const listsOnlyAllergens = (head, lexicon) =>
+  (head.listsOnlyAllergens ??= head.children.every((child) => isPlainAllergen(child, lexicon)));
+
 // "Butter (milk)" and a closing "Contains milk" name an allergen. They add no glass of milk.
 export function onlyNamesAllergen(mention, lexicon, listedAllergens) {
   if (!isPlainAllergen(mention, lexicon)) return false;
   const { head, statement, term } = mention;
-  const isSourceOfHead = head?.term.item && head.children.every((child) => isPlainAllergen(child, lexicon));
+  const isSourceOfHead = head?.term.item && listsOnlyAllergens(head, lexicon);
   const known = isSourceOfHead
     ? allergensOf(head.term.item, OFTEN_RATING)
     : statement === "contains"
