@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { builtFoods } from "../../../scripts/builtReference.js";
 import { holds } from "../../../test/arbitraries.js";
-import { rateOwnFood } from "../ownFoods.js";
+import { rateOwnFood, withRaisedRatings } from "../ownFoods.js";
 import { ALLERGEN_PROFILES, PROFILE_IDS } from "../profiles.js";
 import { rateFood } from "../rating/rateFood.js";
 
@@ -129,6 +129,20 @@ describe("recipes from the catalogue", () => {
       const [small, large] = [rate(ingredients, 12), rate(ingredients, 3)];
       expect(PROFILE_IDS.filter((id) => large[id]?.rating < small[id]?.rating)).toEqual([]);
     }));
+
+  test("an ingredient's raised override reaches the recipe, for every profile", () => {
+    const carrot = [...catalogue.values()].find(({ name }) => name === "Carrot");
+    const definition = {
+      kind: "recipe",
+      name: "Mine",
+      servings: 1,
+      ingredients: [{ foodId: carrot.id, grams: 80 }],
+    };
+    const ratingWithOverride = (id) =>
+      rateOwnFood({ definition }, new Map([[carrot.id, withRaisedRatings(carrot, { [id]: 3 })]])).details
+        .ratings[id].rating;
+    expect(PROFILE_IDS.filter((id) => ratingWithOverride(id) !== 3)).toEqual([]);
+  });
 
   test("with an ingredient gone, nothing rates 0 or 1", () =>
     holds([anyIngredients()], (ingredients) => {

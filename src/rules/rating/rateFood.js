@@ -123,7 +123,9 @@ export function rateFood(stated) {
     verdicts[id] = rateAmines(id, facts);
     food.evidence[id] = { carried: verdicts[id]?.rating, unknown: verdicts[id]?.unknown || undefined };
   }
-  Object.assign(verdicts, rateDoses(facts, food, verdicts.dairy?.rating === 0));
+  // A user can rate a milk-free ingredient up for lactose, and that must reach their recipe.
+  const holdsNoMilk = verdicts.dairy?.rating === 0 && !passedOn(facts.parts, "lactose");
+  Object.assign(verdicts, rateDoses(facts, food, holdsNoMilk));
 
   for (const [id, verdict] of Object.entries(verdicts)) {
     if (verdict) food.ratings[id] = withTip(id, verdict, facts.tips);
